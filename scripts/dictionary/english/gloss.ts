@@ -1,0 +1,72 @@
+import {sortBy, uniqBy} from 'lodash';
+import {listGlossPhrases, TARGET_GLOSS_LENGTH} from './glossPhrases';
+import {getSenseKind} from './senseKinds';
+
+const MAX_PHRASE_COUNT = 3;
+const SEPARATOR = '; ';
+
+/** A sense that belongs to one region or register. */
+const RESTRICTED_SENSE =
+  /\((?:literary|(?:\w+ )?dialect|(?:\w+ )?slang|vulgar|Tw|HK|Cantonese|old|archaic)\)/;
+/** The word-for-word translation of an idiom. */
+const LITERAL_PHRASE = /^\(?lit\./;
+
+interface Phrase {
+  text: string;
+  senseIndex: number;
+  /** The index among the synonyms of its sense. */
+  phraseIndex: number;
+}
+
+/** Returns the `items` that satisfy `predicate`, or all of them if none does. */
+function filterOrKeepAll<Item>(
+  items: readonly Item[],
+  predicate: (item: Item, index: number) => boolean,
+): readonly Item[] {
+  const matches = items.filter(predicate);
+  return matches.length > 0 ? matches : items;
+}
+
+function selectSenses(senses: readonly string[]): readonly string[] {
+  const meanings = filterOrKeepAll(
+    filterOrKeepAll(senses, sense => getSenseKind(sense) !== 'note'),
+    sense => getSenseKind(sense) === 'meaning',
+  );
+  return meanings.filter(
+    (sense, index) => index === 0 || !RESTRICTED_SENSE.test(sense),
+  );
+}
+
+/**
+ * Returns up to three phrases in about 40 characters. Each sense gives its first
+ * phrase before any sense gives a synonym.
+ */
+export function createGloss(
+  senses: readonly string[],
+  isProperNoun: boolean,
+): string | null {
+  const phrases = selectSenses(senses).flatMap((sense, senseIndex) =>
+    filterOrKeepAll(
+      listGlossPhrases(sense, isProperNoun),
+      text => !LITERAL_PHRASE.test(text),
+    ).map((text, phraseIndex): Phrase => ({text, senseIndex, phraseIndex})),
+  );
+  const distinctPhrases = uniqBy(
+    filterOrKeepAll(phrases, phrase => !LITERAL_PHRASE.test(phrase.text)),
+    phrase => phrase.text.toLowerCase().replace(/ ?\(.*?\) ?/g, ''),
+  );
+
+  const selected: Phrase[] = [];
+  let length = 0;
+  const candidates = sortBy(distinctPhrases, phrase => phrase.phraseIndex);
+  for (const phrase of candidates.slice(0, MAX_PHRASE_COUNT)) {
+    if (length === 0 || length + phrase.text.length <= TARGET_GLOSS_LENGTH) {
+      selected.push(phrase);
+      length += phrase.text.length + SEPARATOR.length;
+    }
+  }
+  const texts = sortBy(selected, phrase => phrase.senseIndex).map(
+    phrase => phrase.text,
+  );
+  return texts.length > 0 ? texts.join(SEPARATOR) : null;
+}
