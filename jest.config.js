@@ -1,7 +1,7 @@
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|immer|react-error-boundary)/)',
+    'node_modules/(?!(@?react-native[^/]*|@iternio|@react-navigation|@shopify/flash-list|immer|react-error-boundary)/)',
   ],
 };
 
