@@ -31,9 +31,7 @@ function createTextChangeStatements(
       params: [text, passageId],
     },
     {
-      sql: `UPDATE passage
-            SET excerpt = ?, is_all_revealed = 0, reading_offset = 0, progress = 0
-            WHERE id = ?`,
+      sql: 'UPDATE passage SET excerpt = ?, is_all_revealed = 0 WHERE id = ?',
       params: [createExcerpt(text), passageId],
     },
     {sql: 'DELETE FROM token_cache WHERE passage_id = ?', params},
