@@ -83,7 +83,7 @@ function removeRedundantSpellings(
 }
 
 /** Groups `words` into the records that lexiconFormat.ts describes, by id. */
-function formatRecords(words: readonly LexiconWord[]): [number, string][] {
+export function formatRecords(words: readonly LexiconWord[]): [number, string][] {
   const linesById = new Map<number, string[]>();
   for (const word of words) {
     const [first, second = ''] = word.key;

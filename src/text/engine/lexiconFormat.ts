@@ -111,6 +111,14 @@ export function formatWord(
   return fields.join(FIELD_SEPARATOR).trimEnd();
 }
 
+export function findClassIndex(
+  classIndexes: TransitionTable['classIndexes'],
+  key: string,
+  tag: string,
+): number {
+  return classIndexes.get(key) ?? classIndexes.get(tag) ?? 0;
+}
+
 export function parseWordKey(line: string): string {
   return line.slice(0, line.indexOf(FIELD_SEPARATOR));
 }
@@ -136,7 +144,7 @@ export function parseWord(
       cantonese: Number(fields[2]),
     },
     tag,
-    classIndex: classIndexes.get(key) ?? classIndexes.get(tag) ?? 0,
+    classIndex: findClassIndex(classIndexes, key, tag),
     frequencyBand: Number(fields[4]) as FrequencyBand,
     entries,
     entryIds: entries.map(entry => entry.id),
