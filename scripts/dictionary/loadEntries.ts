@@ -1,7 +1,7 @@
 import {findDownloads} from './downloads/manifest';
 import {buildEntries} from './entries/buildEntries';
 import {
-  addCcCantoRows,
+  createCcCantoEntries,
   createGlossaryEntries,
 } from './entries/cantoneseEntries';
 import {createCedictEntries} from './entries/cedictEntries';
@@ -19,11 +19,12 @@ export function loadEntries(
   const composeJyutping = createJyutpingComposer(unihan);
   const cedictEntries = createCedictEntries(composeJyutping);
   const wordEntries = [...cedictEntries, ...createGlossaryEntries()];
-  const ccCantoRows = downloadsDirectory
-    ? loadCcCantoRows(downloadsDirectory)
+  const ccCantoEntries = downloadsDirectory
+    ? createCcCantoEntries(loadCcCantoRows(downloadsDirectory), wordEntries)
     : [];
   return buildEntries([
-    ...addCcCantoRows(wordEntries, ccCantoRows),
+    ...wordEntries,
+    ...ccCantoEntries,
     ...createCharacterEntries(cedictEntries, unihan, composeJyutping),
   ]);
 }

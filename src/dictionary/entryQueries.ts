@@ -1,17 +1,17 @@
 import type {SqlDatabase} from '../services/types';
 import type {Reading, Script} from '../text/types';
 import {createMoeExcerpt} from './moeExcerpt';
-import {decodeList, selectScript} from './storedText';
+import {
+  decodeGloss,
+  decodeList,
+  decodeReading,
+  selectScript,
+  type StoredGloss,
+} from './storedText';
 import type {ChineseDefinition, DictEntry, DictionarySource} from './types';
-
-export type MoeEdition = 'concise' | 'revised';
 
 const OWN_DEFINITION_LABEL = 'Headnote';
 const CANTONESE_DEFINITION_LABEL = 'Headnote Cantonese';
-const MOE_LABELS: Record<MoeEdition, string> = {
-  concise: 'MOE Concised Dictionary',
-  revised: 'MOE Revised Dictionary',
-};
 
 interface EntryRow extends Reading {
   id: number;
@@ -19,11 +19,11 @@ interface EntryRow extends Reading {
   traditional: string;
   isCantonese: 0 | 1;
   freq: number;
-  gloss: string | null;
+  gloss: StoredGloss;
   senses: string | null;
   measureWords: string | null;
   definition: string | null;
-  moeEdition: MoeEdition | null;
+  moeSourceName: string | null;
   moeSenses: string | null;
   moeSenseIndex: number;
 }
@@ -31,12 +31,13 @@ interface EntryRow extends Reading {
 const ENTRIES_QUERY = `
   SELECT entry.id, simplified, coalesce(traditional, simplified) AS traditional,
     pinyin, taiwan_pinyin AS taiwanPinyin, jyutping, is_cantonese AS isCantonese,
-    freq, coalesce(gloss, entry.senses) AS gloss, entry.senses,
-    measure_words AS measureWords, definition, edition AS moeEdition,
+    freq, gloss, entry.senses,
+    measure_words AS measureWords, definition, source.name AS moeSourceName,
     moe_definition.senses AS moeSenses, moe_sense_index AS moeSenseIndex
   FROM json_each(?) AS requested
   JOIN entry ON entry.id = requested.value
   LEFT JOIN moe_definition ON moe_definition.id = entry.moe_definition_id
+  LEFT JOIN source ON source.id = moe_definition.source_id
   ORDER BY requested.key`;
 
 const SOURCES_QUERY = `
@@ -48,6 +49,7 @@ function createEntry(row: EntryRow, script: Script): DictEntry {
   const decodeTexts = (text: string | null): string[] =>
     decodeList(text).map(item => selectScript(item, script));
   const ownDefinition = row.definition && selectScript(row.definition, script);
+  const gloss = decodeGloss(row.gloss, decodeList(row.senses));
   const moeSenses = decodeList(row.moeSenses);
 
   const chineseDefinitions: ChineseDefinition[] = [];
@@ -59,9 +61,9 @@ function createEntry(row: EntryRow, script: Script): DictEntry {
       senses: [ownDefinition],
     });
   }
-  if (row.moeEdition) {
+  if (row.moeSourceName) {
     chineseDefinitions.push({
-      sourceLabel: MOE_LABELS[row.moeEdition],
+      sourceLabel: row.moeSourceName,
       senses: moeSenses,
     });
   }
@@ -70,14 +72,14 @@ function createEntry(row: EntryRow, script: Script): DictEntry {
     id: String(row.id),
     simplified: row.simplified,
     traditional: row.traditional,
-    pinyin: row.pinyin,
-    taiwanPinyin: row.taiwanPinyin,
-    jyutping: row.jyutping,
+    pinyin: decodeReading(row.pinyin),
+    taiwanPinyin: decodeReading(row.taiwanPinyin),
+    jyutping: decodeReading(row.jyutping),
     zhDef:
       ownDefinition ??
-      (row.moeEdition && createMoeExcerpt(moeSenses, row.moeSenseIndex)),
+      (row.moeSourceName && createMoeExcerpt(moeSenses, row.moeSenseIndex)),
     chineseDefinitions,
-    gloss: row.gloss && selectScript(row.gloss, script),
+    gloss: gloss && selectScript(gloss, script),
     enDefs: decodeTexts(row.senses).map((sense, index) =>
       row.isCantonese && index === 0 ? `(Cantonese) ${sense}` : sense,
     ),

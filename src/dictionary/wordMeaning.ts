@@ -1,3 +1,4 @@
+import {GLOSS_SEPARATOR, splitPhrases} from './storedText';
 import type {DictEntry, WordMeaning} from './types';
 
 /** How many senses of the entry in use stay when other entries add theirs. */
@@ -24,10 +25,10 @@ function findMergedEntries(
 /** Returns the leading senses of `texts[0]` and the first sense of each other text. */
 function mergeSenses(
   texts: readonly (string | null)[],
-  separator: RegExp,
+  splitSenses: (text: string) => string[],
 ): string[] {
   const senses = texts.flatMap((text, index) =>
-    (text ?? '').split(separator, index === 0 ? LEADING_SENSE_COUNT : 1),
+    splitSenses(text ?? '').slice(0, index === 0 ? LEADING_SENSE_COUNT : 1),
   );
   return [...new Set(senses)].filter(sense => sense !== '');
 }
@@ -48,14 +49,15 @@ export function getWordMeaning(
   const shownEntries = [entries[0], ...mergedEntries];
   const chineseSenses = mergeSenses(
     shownEntries.map(entry => entry.zhDef),
-    /[；。]/,
+    text => text.split(/[；。]/),
   );
   const englishSenses = mergeSenses(
     shownEntries.map(entry => entry.gloss),
-    /; (?![^(]*\))/,
+    splitPhrases,
   );
   return {
     zhDef: chineseSenses.length > 0 ? `${chineseSenses.join('；')}。` : null,
-    gloss: englishSenses.length > 0 ? englishSenses.join('; ') : null,
+    gloss:
+      englishSenses.length > 0 ? englishSenses.join(GLOSS_SEPARATOR) : null,
   };
 }

@@ -1,9 +1,9 @@
 import {sortBy, uniqBy} from 'lodash';
+import {GLOSS_SEPARATOR} from '../../../src/dictionary/storedText';
 import {listGlossPhrases, TARGET_GLOSS_LENGTH} from './glossPhrases';
 import {getSenseKind} from './senseKinds';
 
 const MAX_PHRASE_COUNT = 3;
-const SEPARATOR = '; ';
 
 /** A sense that belongs to one region or register. */
 const RESTRICTED_SENSE =
@@ -62,11 +62,11 @@ export function createGloss(
   for (const phrase of candidates.slice(0, MAX_PHRASE_COUNT)) {
     if (length === 0 || length + phrase.text.length <= TARGET_GLOSS_LENGTH) {
       selected.push(phrase);
-      length += phrase.text.length + SEPARATOR.length;
+      length += phrase.text.length + GLOSS_SEPARATOR.length;
     }
   }
   const texts = sortBy(selected, phrase => phrase.senseIndex).map(
     phrase => phrase.text,
   );
-  return texts.length > 0 ? texts.join(SEPARATOR) : null;
+  return texts.length > 0 ? texts.join(GLOSS_SEPARATOR) : null;
 }

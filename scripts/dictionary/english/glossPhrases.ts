@@ -1,14 +1,14 @@
 /** Reduces one sense to the short phrases that a gloss is made of. */
 import {truncate} from 'lodash';
+import {splitPhrases} from '../../../src/dictionary/storedText';
 import {CITATION, formatSense} from './senseMarkup';
 
 export const TARGET_GLOSS_LENGTH = 40;
 /** A phrase that cannot be shortened in any other way is cut at this length. */
 const MAX_PHRASE_LENGTH = 90;
 
-const OUTSIDE_BRACKETS = String.raw`(?![^(]*\))`;
-const PHRASE_SEPARATOR = new RegExp(`; ${OUTSIDE_BRACKETS}`);
-const CLAUSE_SEPARATOR = new RegExp(`, ${OUTSIDE_BRACKETS}`);
+/** A comma outside brackets. */
+const CLAUSE_SEPARATOR = /, (?![^(]*\))/;
 
 const BRACKETS = / ?\((?:[^()]|\([^()]*\))*\)/g;
 /** Bracketed text about the word rather than its meaning. */
@@ -61,10 +61,10 @@ export function listGlossPhrases(
   const withoutNotes = sense.replace(BRACKETS, brackets =>
     EDITORIAL_NOTE.test(brackets) ? '' : brackets,
   );
-  return (withoutNotes.trim() || sense)
+  const text = (withoutNotes.trim() || sense)
     .replace(CITATION_AFTER_NAME, '')
-    .replace(BRACKETED_PINYIN, '')
-    .split(PHRASE_SEPARATOR)
+    .replace(BRACKETED_PINYIN, '');
+  return splitPhrases(text)
     .map(phrase => normaliseSpacing(phrase).replace(/^fig\.,? /, ''))
     .filter(phrase => phrase !== '')
     .map(phrase =>

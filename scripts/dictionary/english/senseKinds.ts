@@ -23,9 +23,6 @@ export interface Reference {
   inlineMeaning: string | undefined;
 }
 
-/** Introduces the senses that CC-Canto adds to a CC-CEDICT entry. */
-export const CANTONESE_NOTE_PREFIX = 'in Cantonese also: ';
-
 const LABELS = String.raw`^(?:\([^)]*\) )*`;
 
 function createReferencePattern(introduction: string): RegExp {
@@ -53,7 +50,6 @@ const KIND_PATTERNS: [SenseKind, RegExp][] = [
     'note',
     /^\(?(?:also|(?:\w+ )?(?:written|called|known as|abbr\. to)(?: as)?) \p{Script=Han}/u,
   ],
-  ['note', new RegExp(`^${CANTONESE_NOTE_PREFIX}`)],
   ['synonym', SYNONYM],
   ['variant', VARIANT],
   ['component', COMPONENT],

@@ -1,9 +1,5 @@
 import {groupBy, uniq} from 'lodash';
-import {
-  CANTONESE_NOTE_PREFIX,
-  getSenseKind,
-  isMinorSense,
-} from '../english/senseKinds';
+import {getSenseKind, isMinorSense} from '../english/senseKinds';
 import {
   convertToSimplified,
   pairTraditionalDefinition,
@@ -36,51 +32,20 @@ function isDefiningSense(sense: string): boolean {
   return !isMinorSense(sense) || getSenseKind(sense) === 'variant';
 }
 
-function listEnglishWords(text: string): string[] {
-  return text.toLowerCase().match(/[a-z]{3,}/g) ?? [];
-}
-
-/** Appends the senses of `rows` that use an English word that `entry` lacks. */
-function appendNewSenses(
-  entry: SourceEntry,
-  rows: readonly CcCantoRow[],
-): SourceEntry {
-  const knownWords = new Set(entry.sourceSenses.flatMap(listEnglishWords));
-  const newSenses = uniq(rows.flatMap(row => row.senses)).filter(
-    sense =>
-      !isMinorSense(sense) &&
-      listEnglishWords(sense).some(word => !knownWords.has(word)),
-  );
-  const note = `${CANTONESE_NOTE_PREFIX}${newSenses.join('; ')}`;
-  return newSenses.length > 0
-    ? {...entry, sourceSenses: [...entry.sourceSenses, note]}
-    : entry;
-}
-
 /**
- * Returns `entries` with CC-Canto added. A word that they already define only
- * gains a note, because CC-Canto often lists just its rarer senses (公司: "shops").
+ * Returns an entry for each spelling and reading in `rows` that `knownEntries`
+ * do not define. For other words CC-Canto often lists only rare senses (公司: "shops").
  */
-export function addCcCantoRows(
-  entries: readonly SourceEntry[],
+export function createCcCantoEntries(
   rows: readonly CcCantoRow[],
+  knownEntries: readonly SourceEntry[],
 ): SourceEntry[] {
-  const getKey = (word: CcCantoRow | SourceEntry): string =>
-    `${word.traditional} ${word.jyutping}`;
-  const rowGroups = groupBy(rows, getKey);
   const definedSpellings = new Set(
-    entries
+    knownEntries
       .filter(entry => entry.sourceSenses.some(isDefiningSense))
       .flatMap(entry => [entry.traditional, entry.simplified]),
   );
-
-  const extendedEntries = entries.map(entry => {
-    const group = entry.origin === 'cedict' && rowGroups[getKey(entry)];
-    return group && definedSpellings.has(entry.traditional)
-      ? appendNewSenses(entry, group)
-      : entry;
-  });
-  const newEntries = Object.values(rowGroups)
+  return Object.values(groupBy(rows, row => row.traditional + row.jyutping))
     .map((group): SourceEntry => ({
       ...CANTONESE_DEFAULTS,
       simplified: convertToSimplified(group[0].traditional),
@@ -95,5 +60,4 @@ export function addCcCantoRows(
         !definedSpellings.has(entry.traditional) &&
         !definedSpellings.has(entry.simplified),
     );
-  return [...extendedEntries, ...newEntries];
 }

@@ -1,4 +1,5 @@
 import {groupBy, range} from 'lodash';
+import {splitPhrases} from '../../../src/dictionary/storedText';
 import type {JyutpingComposer} from '../readings/jyutping';
 import {getDefaultPinyin} from '../readings/pinyin';
 import {listHanCharacters} from '../readings/syllables';
@@ -43,7 +44,10 @@ export function createCharacterEntries(
 
   function createEntry(character: string): SourceEntry {
     const simplified = convertToSimplified(character);
-    const isVariant = simplified in bySimplified;
+    const meaning =
+      simplified in bySimplified
+        ? `variant of ${simplified}`
+        : unihan.definitions.get(character);
     const pinyin =
       unihan.pinyin.get(character) ??
       readingsInWords.get(character) ??
@@ -58,9 +62,7 @@ export function createCharacterEntries(
       origin: 'character',
       isProperNoun: false,
       definition: null,
-      sourceSenses: isVariant
-        ? [`variant of ${simplified}`]
-        : (unihan.definitions.get(character)?.split(/; (?![^(]*\))/) ?? []),
+      sourceSenses: meaning ? splitPhrases(meaning) : [],
     };
   }
 

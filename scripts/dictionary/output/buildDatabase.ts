@@ -42,6 +42,8 @@ export async function buildDatabase(
   const {Database} = await initSqlJs();
   const connection = new Database();
   try {
+    // Larger pages leave less unused space between rows.
+    connection.run('PRAGMA page_size = 16384');
     connection.run('BEGIN');
     writeTables(connection, {
       version,

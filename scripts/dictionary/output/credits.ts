@@ -6,6 +6,7 @@ import {version as appVersion} from '../../../package.json';
 import type {DictionarySource} from '../../../src/dictionary/types';
 import {getPackageVersion, readPackageFile} from '../packages';
 import {getCedictDate} from '../sources/cedict';
+import {DOWNLOADED_SOURCE_NAMES} from '../sources/sourceNames';
 
 type Licence = Pick<DictionarySource, 'licenceName' | 'licenceText'>;
 
@@ -14,14 +15,14 @@ const MOE_LICENCE_URL =
 
 const MOE_EDITIONS = [
   {
-    name: 'MOE Concised Dictionary',
+    name: DOWNLOADED_SOURCE_NAMES.moeConcise,
     title: '《國語辭典簡編本》',
     version: '2014_20251229',
     url: 'http://dict.concised.moe.edu.tw/',
     notesPath: 'moe-concised/conciseddict_10312.pdf',
   },
   {
-    name: 'MOE Revised Dictionary',
+    name: DOWNLOADED_SOURCE_NAMES.moeRevised,
     title: '《重編國語辭典修訂本》',
     version: '2015_20260625',
     url: 'http://dict.revised.moe.edu.tw/',
@@ -86,14 +87,14 @@ async function listDownloadedSources(
   return [
     ...moeSources,
     {
-      name: 'CC-Canto',
+      name: DOWNLOADED_SOURCE_NAMES.ccCanto,
       version: '2017-02-02',
       credit:
         'Cantonese words and senses, © 2015–17 Pleco Inc. (cccanto.org). Headnote selects, reformats and shortens the senses.',
       ...getSpdxLicence('CC-BY-SA-3.0'),
     },
     {
-      name: 'Unihan',
+      name: DOWNLOADED_SOURCE_NAMES.unihan,
       version: '18.0.0',
       credit: 'Readings and meanings of rare characters, © Unicode, Inc.',
       licenceName: 'Unicode License v3',

@@ -1,16 +1,10 @@
 /** Describes what a built dictionary contains, and checks it for release. */
 import {listSources} from '../../../src/dictionary/entryQueries';
 import type {SqlDatabase} from '../../../src/services/types';
+import {DOWNLOADED_SOURCE_NAMES} from '../sources/sourceNames';
 
 /** The phone stores the file twice: in the package and as an opened copy. */
 export const MAX_BYTE_COUNT = 40_000_000;
-
-export const DOWNLOADED_SOURCE_NAMES = [
-  'MOE Concised Dictionary',
-  'MOE Revised Dictionary',
-  'CC-Canto',
-  'Unihan',
-];
 
 export interface Inventory {
   byteCount: number;
@@ -23,19 +17,22 @@ const ENTRY_COUNTS_QUERY = `
   SELECT count(*) AS [in all], count(jyutping) AS [with jyutping],
     count(entry.senses) AS [with English],
     count(definition) AS [with a Headnote definition],
-    total(edition = 'concise') AS [with an MOE concise definition],
-    total(edition = 'revised') AS [with an MOE revised definition],
+    total(source.name = ?) AS [with an MOE concise definition],
+    total(source.name = ?) AS [with an MOE revised definition],
     total(is_cantonese) AS [for written Cantonese]
   FROM entry
-  LEFT JOIN moe_definition ON moe_definition.id = entry.moe_definition_id`;
+  LEFT JOIN moe_definition ON moe_definition.id = entry.moe_definition_id
+  LEFT JOIN source ON source.id = moe_definition.source_id`;
 
 export async function readInventory(
   database: SqlDatabase,
   byteCount: number,
 ): Promise<Inventory> {
   const sources = await listSources(database);
-  const [entryCounts] =
-    await database.queryRows<Inventory['entryCounts']>(ENTRY_COUNTS_QUERY);
+  const [entryCounts] = await database.queryRows<Inventory['entryCounts']>(
+    ENTRY_COUNTS_QUERY,
+    [DOWNLOADED_SOURCE_NAMES.moeConcise, DOWNLOADED_SOURCE_NAMES.moeRevised],
+  );
   return {byteCount, sourceNames: sources.map(({name}) => name), entryCounts};
 }
 
@@ -57,9 +54,9 @@ export function findReleaseProblems(inventory: Inventory): string[] {
     ...(byteCount > MAX_BYTE_COUNT
       ? [`byteCount=${byteCount} exceeds MAX_BYTE_COUNT=${MAX_BYTE_COUNT}`]
       : []),
-    ...DOWNLOADED_SOURCE_NAMES.filter(name => !sourceNames.includes(name)).map(
-      name => `Source is missing: name=${name}`,
-    ),
+    ...Object.values(DOWNLOADED_SOURCE_NAMES)
+      .filter(name => !sourceNames.includes(name))
+      .map(name => `Source is missing: name=${name}`),
     ...Object.keys(entryCounts)
       .filter(label => entryCounts[label] === 0)
       .map(label => `There are no entries ${label}`),

@@ -12,11 +12,11 @@ CREATE TABLE source (
 -- Verbatim Ministry of Education text, one sense a line.
 CREATE TABLE moe_definition (
   id INTEGER PRIMARY KEY,
-  edition TEXT NOT NULL,
+  source_id INTEGER NOT NULL REFERENCES source (id),
   senses TEXT NOT NULL
 );
 
--- Lists and script pairs are encoded by src/dictionary/storedText.ts.
+-- Readings, lists and script pairs are encoded by src/dictionary/storedText.ts.
 CREATE TABLE entry (
   id INTEGER PRIMARY KEY,
   simplified TEXT NOT NULL,
@@ -26,7 +26,7 @@ CREATE TABLE entry (
   jyutping TEXT,
   is_cantonese INTEGER NOT NULL,
   freq INTEGER NOT NULL,
-  gloss TEXT, -- NULL if equal to senses
+  gloss, -- TEXT or INTEGER; see StoredGloss
   senses TEXT,
   measure_words TEXT,
   definition TEXT,

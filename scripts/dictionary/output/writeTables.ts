@@ -2,7 +2,11 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {uniq} from 'lodash';
 import type {Database, SqlValue} from 'sql.js';
-import {encodeList} from '../../../src/dictionary/storedText';
+import {
+  encodeGloss,
+  encodeList,
+  encodeReading,
+} from '../../../src/dictionary/storedText';
 import type {DictionarySource} from '../../../src/dictionary/types';
 import type {MoeMatch} from '../moe/matchMoeRows';
 import type {BuiltEntry} from '../types';
@@ -51,26 +55,29 @@ export function writeTables(
   insertRows(
     connection,
     'INSERT INTO moe_definition VALUES (?, ?, ?)',
-    [...moeIds].map(([row, id]) => [id, row.edition, encodeList(row.senses)]),
+    [...moeIds].map(([row, id]) => [
+      id,
+      sources.findIndex(source => source.name === row.sourceName) + 1,
+      encodeList(row.senses),
+    ]),
   );
 
   insertRows(
     connection,
     'INSERT INTO entry VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
     entries.map(entry => {
-      const senses = encodeList(entry.senses);
       const moeMatch = moeMatches.get(entry.id);
       return [
         entry.id,
         entry.simplified,
         entry.traditional === entry.simplified ? null : entry.traditional,
-        entry.pinyin,
-        entry.taiwanPinyin,
-        entry.jyutping,
+        encodeReading(entry.pinyin),
+        encodeReading(entry.taiwanPinyin),
+        encodeReading(entry.jyutping),
         Number(entry.variety === 'cantonese'),
         frequencies.get(entry.id) ?? 0,
-        entry.gloss === senses ? null : entry.gloss,
-        senses,
+        encodeGloss(entry.gloss, entry.senses),
+        encodeList(entry.senses),
         encodeList(entry.measureWords),
         entry.definition,
         (moeMatch && moeIds.get(moeMatch.row)) ?? null,

@@ -1,3 +1,5 @@
+import {memoize} from 'lodash';
+
 const HAN_CHARACTER = /\p{Script=Han}/gu;
 const NUMBERED_SYLLABLE = /[a-z]+[1-6]/g;
 /** The combining marks of tones 1 to 4. */
@@ -35,12 +37,14 @@ export function alignReading(
 }
 
 /** Converts one tone-marked syllable: "lǚ" gives "lv3" and "de" gives "de5". */
-export function convertToNumberedSyllable(markedSyllable: string): string {
-  const decomposed = markedSyllable.normalize('NFD').replace('u\u0308', 'v');
-  const toneIndex = TONE_MARKS.findIndex(mark => decomposed.includes(mark));
-  const tone = toneIndex >= 0 ? toneIndex + 1 : 5;
-  return `${decomposed.replace(/\p{Mark}/gu, '')}${tone}`;
-}
+export const convertToNumberedSyllable = memoize(
+  (markedSyllable: string): string => {
+    const decomposed = markedSyllable.normalize('NFD').replace('u\u0308', 'v');
+    const toneIndex = TONE_MARKS.findIndex(mark => decomposed.includes(mark));
+    const tone = toneIndex >= 0 ? toneIndex + 1 : 5;
+    return `${decomposed.replace(/\p{Mark}/gu, '')}${tone}`;
+  },
+);
 
 /** Joins `syllables` into a reading, or returns null if any is unknown. */
 export function joinSyllables(

@@ -1,11 +1,11 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import type {MoeEdition} from '../../../src/dictionary/entryQueries';
 import {convertToNumberedSyllable} from '../readings/syllables';
+import {DOWNLOADED_SOURCE_NAMES} from './sourceNames';
 
 /** One reading of a headword in a Ministry of Education dictionary. */
 export interface MoeRow {
-  edition: MoeEdition;
+  sourceName: string;
   traditional: string;
   /** The Taiwan reading, in the format of `Reading.pinyin`. */
   pinyin: string;
@@ -51,7 +51,7 @@ function removeLinkMarkup(text: string): string {
 export function parseMoeConcise(json: string): MoeRow[] {
   const records: ConciseRecord[] = JSON.parse(json);
   return records.map(record => ({
-    edition: 'concise',
+    sourceName: DOWNLOADED_SOURCE_NAMES.moeConcise,
     traditional: record.title,
     pinyin: parsePinyin(record.pinyin),
     senses: splitLines(record.definition),
@@ -62,7 +62,7 @@ export function parseMoeRevised(json: string): MoeRow[] {
   const records: Record<string, RevisedRecord> = JSON.parse(json);
   return Object.values(records).flatMap(record =>
     record.h.map(({p: pinyin = '', d: senses = []}) => ({
-      edition: 'revised',
+      sourceName: DOWNLOADED_SOURCE_NAMES.moeRevised,
       traditional: removeLinkMarkup(record.t),
       pinyin: parsePinyin(pinyin),
       senses: senses.flatMap(sense => splitLines(removeLinkMarkup(sense.f))),
