@@ -85,3 +85,7 @@ export function createDefaultTitle(text: string): string {
 export function createExcerpt(text: string): string {
   return truncateText(convertToSingleLine(text), EXCERPT_LENGTH);
 }
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('en');
+}

@@ -22,6 +22,11 @@ export interface FormattedReading {
   syllables: FormattedSyllable[];
 }
 
+export const PRONUNCIATION_LABELS: Record<Pronunciation, string> = {
+  mandarin: 'Mandarin',
+  cantonese: 'Cantonese',
+};
+
 const MISSING_READING: FormattedReading = {
   text: '—',
   syllables: [{text: '—', tone: 0}],
