@@ -1,0 +1,96 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {useTheme} from '../../../design-system/themeContext';
+import type {Pronunciation} from '../../../text/types';
+import {computeLineBreaks, type Line} from '../domain/lineBreaks';
+import {computeLineMetrics} from '../domain/lineMetrics';
+import {findSpanIndex} from '../domain/offsets';
+import {LIST_BOTTOM_PADDING, useLineScrolling} from '../hooks/useLineScrolling';
+import {usePositionTracking} from '../hooks/usePositionTracking';
+import {useReader, useReaderSession} from '../store/readerContext';
+import {createLineStyles} from '../styles/lineStyles';
+import {ReaderLine} from './ReaderLine';
+
+interface LineListProps {
+  pageWidth: number;
+  fontSize: number;
+  pronunciation: Pronunciation;
+}
+
+/** Points of off-screen text kept mounted on each side of the viewport. */
+const DRAW_DISTANCE = 200;
+const CONTENT_STYLE = {paddingBottom: LIST_BOTTOM_PADDING};
+
+function getLineKey(line: Line): string {
+  return String(line.start);
+}
+
+/** Opens at the reading position. Remount it when a prop changes, to return to that position. */
+function LineListView({
+  pageWidth,
+  fontSize,
+  pronunciation,
+}: LineListProps): ReactElement {
+  const theme = useTheme();
+  const {store} = useReaderSession();
+  const tokens = useReader(state => state.annotatedText.tokens);
+  const metrics = useMemo(
+    () => computeLineMetrics(pageWidth, fontSize, pronunciation),
+    [fontSize, pageWidth, pronunciation],
+  );
+  const appearance = useMemo(
+    () => ({metrics, styles: createLineStyles(theme, metrics)}),
+    [metrics, theme],
+  );
+  const lines = useMemo(
+    () => computeLineBreaks(tokens, metrics),
+    [metrics, tokens],
+  );
+  const [initialLineIndex] = useState(() =>
+    findSpanIndex(lines, store.getState().readingOffset),
+  );
+  const listRef = useRef<FlashListRef<Line>>(null);
+  const scrolling = useLineScrolling(listRef);
+  const trackPosition = usePositionTracking(listRef, lines);
+
+  const renderLine: ListRenderItem<Line> = useCallback(
+    ({item, index}) => (
+      <ReaderLine
+        line={item}
+        lineIndex={index}
+        appearance={appearance}
+        scrolling={scrolling}
+      />
+    ),
+    [appearance, scrolling],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="reader-lines"
+      data={lines}
+      renderItem={renderLine}
+      keyExtractor={getLineKey}
+      initialScrollIndex={initialLineIndex > 0 ? initialLineIndex : undefined}
+      drawDistance={DRAW_DISTANCE}
+      contentContainerStyle={CONTENT_STYLE}
+      onScroll={trackPosition}
+      scrollEventThrottle={16}
+      onCommitLayoutEffect={scrolling.applyPendingScroll}
+    />
+  );
+}
+
+export const LineList = memo(LineListView);

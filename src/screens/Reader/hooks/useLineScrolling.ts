@@ -1,0 +1,94 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {type RefObject, useMemo} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+import type {Line} from '../domain/lineBreaks';
+import {limitScrollDistance} from '../domain/scrollGeometry';
+
+export const LIST_BOTTOM_PADDING = 40;
+
+export interface LineScrolling {
+  /** Keeps the text of a line still after a tap has changed its height by `heightChange`. */
+  compensateResize(lineIndex: number, heightChange: number): void;
+  /** Brings the bottom of a line into view, without hiding its top. */
+  showWholeLine(lineIndex: number): void;
+  /** Both requests wait for this call, which the list makes when its new layout is ready. */
+  applyPendingScroll(): void;
+}
+
+type LineList = FlashListRef<Line>;
+
+/** Returns the distance that the list could scroll. */
+function scrollBy(
+  list: LineList,
+  distance: number,
+  lineIndex: number,
+  animated: boolean,
+): number {
+  const scrollOffset = list.getAbsoluteLastScrollOffset();
+  const limitedDistance = limitScrollDistance(
+    distance,
+    list.getLayout(lineIndex)?.y ?? 0,
+    {
+      scrollOffset,
+      viewportHeight: list.getWindowSize().height,
+      contentHeight:
+        list.getChildContainerDimensions().height + LIST_BOTTOM_PADDING,
+    },
+  );
+  if (limitedDistance !== 0) {
+    list.scrollToOffset({offset: scrollOffset + limitedDistance, animated});
+  }
+  return limitedDistance;
+}
+
+export function useLineScrolling(
+  listRef: RefObject<LineList | null>,
+): LineScrolling {
+  const isMotionReduced = useReducedMotion();
+
+  return useMemo(() => {
+    let pendingScroll: ((list: LineList) => void) | null = null;
+    // Growth that could not be scrolled away moved the text down. Shrinking undoes that first.
+    let uncompensated = {lineIndex: -1, distance: 0};
+
+    return {
+      compensateResize(lineIndex, heightChange) {
+        pendingScroll = list => {
+          const distance =
+            heightChange +
+            (uncompensated.lineIndex === lineIndex
+              ? uncompensated.distance
+              : 0);
+          uncompensated = {
+            lineIndex,
+            distance: Math.max(
+              0,
+              distance - scrollBy(list, distance, lineIndex, false),
+            ),
+          };
+        };
+      },
+
+      showWholeLine(lineIndex) {
+        pendingScroll = list => {
+          const {y = 0, height = 0} = list.getLayout(lineIndex) ?? {};
+          const viewportBottom =
+            list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+          scrollBy(
+            list,
+            Math.max(0, y + height - viewportBottom),
+            lineIndex,
+            !isMotionReduced,
+          );
+        };
+      },
+
+      applyPendingScroll() {
+        if (listRef.current) {
+          pendingScroll?.(listRef.current);
+        }
+        pendingScroll = null;
+      },
+    };
+  }, [isMotionReduced, listRef]);
+}
