@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, RefAttributes} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {createStyleHook, useTheme} from '../themeContext';
 import {SIZE, TYPOGRAPHY} from '../tokens';
@@ -10,7 +10,7 @@ import {SIZE, TYPOGRAPHY} from '../tokens';
 export function AppTextInput({
   style,
   ...inputProps
-}: TextInputProps): ReactElement {
+}: TextInputProps & RefAttributes<TextInput>): ReactElement {
   const {colors, colorScheme} = useTheme();
   const styles = useStyles();
   return (
