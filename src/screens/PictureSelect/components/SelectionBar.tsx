@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../../../design-system/components/AppText';
+import {BottomBar} from '../../../design-system/components/BottomBar';
+import {Button} from '../../../design-system/components/Button';
+import {useIsShortScreen} from '../../../design-system/useIsShortScreen';
+import {usePictureSelectStyles} from '../styles/pictureSelectStyles';
+
+interface SelectionBarProps {
+  selectedCount: number;
+  lineCount: number;
+  selectedText: string;
+  onRetake(): void;
+  onRead(): void;
+}
+
+export function SelectionBar({
+  selectedCount,
+  lineCount,
+  selectedText,
+  onRetake,
+  onRead,
+}: SelectionBarProps): ReactElement {
+  const styles = usePictureSelectStyles();
+  const isShortScreen = useIsShortScreen();
+  const hasSelection = selectedCount > 0;
+  return (
+    <BottomBar style={[styles.bar, isShortScreen && styles.sideBySideBar]}>
+      <View style={styles.summary}>
+        <AppText variant="caption" color="mutedText">
+          {selectedCount} of {lineCount} {lineCount === 1 ? 'line' : 'lines'}
+        </AppText>
+        <AppText
+          color={hasSelection ? 'text' : 'mutedText'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {hasSelection
+            ? selectedText.replace(/\n+/g, ' · ')
+            : 'Tap the lines you want to read'}
+        </AppText>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          isCompact
+          variant="secondary"
+          label="Retake"
+          onPress={onRetake}
+          style={styles.retakeButton}
+        />
+        <Button
+          isCompact
+          label="Read selected"
+          disabled={!hasSelection}
+          onPress={onRead}
+          style={styles.readButton}
+        />
+      </View>
+    </BottomBar>
+  );
+}

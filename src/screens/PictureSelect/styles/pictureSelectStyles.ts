@@ -1,0 +1,24 @@
+import {createStyleHook} from '../../../design-system/themeContext';
+import {RADIUS, SPACING} from '../../../design-system/tokens';
+
+export const usePictureSelectStyles = createStyleHook(({colors}) => ({
+  selectAllButton: {paddingHorizontal: SPACING.sm},
+  spinnerOverlay: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: `${colors.background}CC`,
+  },
+  boxLayer: {position: 'absolute', pointerEvents: 'none'},
+  checkbox: {position: 'absolute', borderRadius: RADIUS.sm},
+  pressedCheckbox: {backgroundColor: `${colors.accentIcon}55`},
+  bar: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  sideBySideBar: {flexDirection: 'row', alignItems: 'center'},
+  summary: {flexGrow: 1, flexShrink: 1, gap: 2},
+  actions: {flexDirection: 'row', gap: SPACING.md},
+  retakeButton: {minHeight: 48, paddingHorizontal: SPACING.xl},
+  readButton: {flexGrow: 1, flexShrink: 1, minHeight: 48},
+}));
