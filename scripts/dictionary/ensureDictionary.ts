@@ -1,6 +1,10 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {findDownloads} from './downloads/manifest';
+import {
+  findDownloads,
+  findInvalidFiles,
+  listSourceFiles,
+} from './downloads/manifest';
 import {DATABASE_FILE_NAME, VERSION_FILE_NAME} from './paths';
 import {computeVersion} from './version';
 import {writeFileAtomically} from './writeFileAtomically';
@@ -10,6 +14,15 @@ export interface BuildOptions {
   outputDirectory: string;
   /** Fail, instead of building without them, if any download is missing. */
   requireDownloads: boolean;
+}
+
+function verifyDownloads(downloadsDirectory: string): void {
+  const [invalidFile] = findInvalidFiles(downloadsDirectory, listSourceFiles());
+  if (invalidFile) {
+    throw new Error(
+      `Checksum mismatch for ${invalidFile.path} in ${downloadsDirectory}. Run "npm run dictionary:download" to replace it.`,
+    );
+  }
 }
 
 /** Builds the dictionary unless it is up to date. Returns a report to print. */
@@ -32,6 +45,9 @@ export async function ensureDictionary(options: BuildOptions): Promise<string> {
     return `Dictionary ${version} is up to date.`;
   }
 
+  if (downloadsDirectory) {
+    verifyDownloads(downloadsDirectory);
+  }
   // Imported here because its data packages take over a second to load.
   const {buildDatabase} = await import('./output/buildDatabase');
   const {content, summary} = await buildDatabase(version, downloadsDirectory);

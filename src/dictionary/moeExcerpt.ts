@@ -1,6 +1,9 @@
 /** A further sense is shown only while the excerpt stays within this length. */
 const MAX_EXCERPT_LENGTH = 32;
-const MAX_SENSE_COUNT = 3;
+const MAX_SENSE_COUNT = 2;
+const MAX_SENSE_LENGTH = 44;
+/** Anything shorter is only a category, such as 植物名。 */
+const MIN_SENSE_LENGTH = 9;
 
 const SENSE_NUMBER = /^\d+\.\s*/;
 /** Examples, synonyms (△), picture marks (◎), etymology (§) and cross-references. */
@@ -8,7 +11,6 @@ const TRAILING_MATERIAL =
   /(\[例\]|[△◎§→]|如：「|參?見「[^」]*」[^。]*條|也作「|(?:也|或|亦)稱為「).*$/s;
 /** A sentence that cites a work and quotes it: 唐．李白〈…〉：「…」 */
 const QUOTATION = /[^。」]*[《〈][^。「]*：「[^」]*」。?/g;
-const SENTENCE = /[^。]+。?[」）)]?/g;
 /** A whole line in brackets is a usage note, not a sense. */
 const USAGE_NOTE = /^[（(][^）)]*([）)]。?)?$/;
 
@@ -23,19 +25,18 @@ export function getDefiningText(sense: string): string {
   return USAGE_NOTE.test(text) ? '' : text;
 }
 
-/** Keeps whole sentences of `text` until they reach half of `MAX_EXCERPT_LENGTH`. */
-function takeLeadingSentences(text: string): string {
-  let excerpt = '';
-  for (const sentence of text.match(SENTENCE) ?? []) {
-    if (
-      excerpt.length >= MAX_EXCERPT_LENGTH / 2 &&
-      excerpt.length + sentence.length > MAX_EXCERPT_LENGTH * 1.5
-    ) {
-      break;
-    }
-    excerpt += sentence;
+/** Cuts `text` after the last sentence that fits, or else after the last clause. */
+function clampSense(text: string): string {
+  if (text.length <= MAX_SENSE_LENGTH) {
+    return text;
   }
-  return excerpt;
+  const head = text.slice(0, MAX_SENSE_LENGTH);
+  const sentenceEnd = head.lastIndexOf('。') + 1;
+  if (sentenceEnd >= MIN_SENSE_LENGTH) {
+    return head.slice(0, sentenceEnd);
+  }
+  const clauseEnd = head.lastIndexOf('，');
+  return clauseEnd >= MIN_SENSE_LENGTH ? `${head.slice(0, clauseEnd)}…` : text;
 }
 
 /**
@@ -56,7 +57,7 @@ export function createMoeExcerpt(
   if (leadingText === undefined) {
     return null;
   }
-  let excerpt = takeLeadingSentences(leadingText);
+  let excerpt = clampSense(leadingText);
   for (const text of otherTexts) {
     if (excerpt.length + text.length > MAX_EXCERPT_LENGTH) {
       break;

@@ -4,10 +4,14 @@ import {listGlossPhrases, TARGET_GLOSS_LENGTH} from './glossPhrases';
 import {getSenseKind} from './senseKinds';
 
 const MAX_PHRASE_COUNT = 3;
+/** In the order of selection, one step to a synonym counts as this many senses. */
+const SYNONYM_COST = 1.5;
 
-/** A sense that belongs to one region or register. */
+/** A sense that belongs to one region, register or science. */
 const RESTRICTED_SENSE =
-  /\((?:literary|(?:\w+ )?dialect|(?:\w+ )?slang|vulgar|Tw|HK|Cantonese|old|archaic)\)/;
+  /\((?:literary|(?:\w+ )?(?:dialect|slang)|vulgar|Tw|HK|Cantonese|old|archaic|chemistry|TCM|Buddhism)\b/;
+/** One short phrase without markup: a third of all entries, which saves build time. */
+const PLAIN_SENSE = /^[a-z' -]{1,40}$/i;
 /** The word-for-word translation of an idiom. */
 const LITERAL_PHRASE = /^\(?lit\./;
 
@@ -38,13 +42,16 @@ function selectSenses(senses: readonly string[]): readonly string[] {
 }
 
 /**
- * Returns up to three phrases in about 40 characters. Each sense gives its first
- * phrase before any sense gives a synonym.
+ * Returns up to three phrases in about 40 characters. The second sense comes before
+ * a synonym of the first, and that before the third sense, which is often rare.
  */
 export function createGloss(
   senses: readonly string[],
   isProperNoun: boolean,
 ): string | null {
+  if (senses.length === 1 && PLAIN_SENSE.test(senses[0])) {
+    return senses[0];
+  }
   const phrases = selectSenses(senses).flatMap((sense, senseIndex) =>
     filterOrKeepAll(
       listGlossPhrases(sense, isProperNoun),
@@ -58,7 +65,10 @@ export function createGloss(
 
   const selected: Phrase[] = [];
   let length = 0;
-  const candidates = sortBy(distinctPhrases, phrase => phrase.phraseIndex);
+  const candidates = sortBy(
+    distinctPhrases,
+    phrase => phrase.senseIndex + phrase.phraseIndex * SYNONYM_COST,
+  );
   for (const phrase of candidates.slice(0, MAX_PHRASE_COUNT)) {
     if (length === 0 || length + phrase.text.length <= TARGET_GLOSS_LENGTH) {
       selected.push(phrase);

@@ -4,9 +4,12 @@ import {splitPhrases} from '../../../src/dictionary/storedText';
 import {CITATION, formatSense} from './senseMarkup';
 
 export const TARGET_GLOSS_LENGTH = 40;
+const MAX_DESCRIPTION_LENGTH = 55;
 /** A phrase that cannot be shortened in any other way is cut at this length. */
 const MAX_PHRASE_LENGTH = 90;
 
+/** A term of up to four words, then a comma: "pipa, a Chinese lute". */
+const DESCRIBED_TERM = /^(?:[^\s,]+ ){0,3}[^\s,]+, (?!and |but |then )/;
 /** A comma outside brackets. */
 const CLAUSE_SEPARATOR = /, (?![^(]*\))/;
 
@@ -46,11 +49,12 @@ function shortenPhrase(phrase: string, isProperNoun: boolean): string {
   const text =
     normaliseSpacing(phrase.replace(BRACKETS, '')) ||
     phrase.replace(/[()]/g, '');
-  // After a name, clauses only describe it. Elsewhere they may be one sentence.
-  const maxLength = isProperNoun
-    ? TARGET_GLOSS_LENGTH * 1.5
-    : MAX_PHRASE_LENGTH;
-  return takeLeadingClauses(text, maxLength);
+  // Clauses that describe a name or a term can go. Others may be half of a proverb.
+  const isDescription = isProperNoun || DESCRIBED_TERM.test(text);
+  return takeLeadingClauses(
+    text,
+    isDescription ? MAX_DESCRIPTION_LENGTH : MAX_PHRASE_LENGTH,
+  );
 }
 
 /** Returns the semicolon-separated phrases of `sense`, without notes or markup. */

@@ -1,4 +1,5 @@
 /** Classifies CC-CEDICT senses by what they tell a reader. */
+import {memoize} from 'lodash';
 import {CITATION} from './senseMarkup';
 
 export type SenseKind =
@@ -38,7 +39,7 @@ const TRAILING_VARIANT = new RegExp(
   String.raw`\((?:\w+ )?variant of ${CITATION}\)$`,
   'u',
 );
-const INLINE_MEANING = /^[,;:]? (?!and |or |in |etc)([a-z][^[|]*)$/i;
+const INLINE_MEANING = /^\)?[,;:]? (?!and |or |in |etc)([a-z][^[|]*)$/i;
 
 /** The first matching pattern decides the kind. */
 const KIND_PATTERNS: [SenseKind, RegExp][] = [
@@ -59,10 +60,10 @@ const KIND_PATTERNS: [SenseKind, RegExp][] = [
 
 const MINOR_KINDS: SenseKind[] = ['variant', 'component', 'archaic', 'surname'];
 
-export function getSenseKind(sense: string): SenseKind {
+export const getSenseKind = memoize((sense: string): SenseKind => {
   const match = KIND_PATTERNS.find(([, pattern]) => pattern.test(sense));
   return match ? match[0] : 'meaning';
-}
+});
 
 /** True for a note and for a surname, variant, archaic or "used in" sense. */
 export function isMinorSense(sense: string): boolean {

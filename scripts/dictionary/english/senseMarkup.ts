@@ -3,7 +3,7 @@ import {encodeScriptPair} from '../../../src/dictionary/storedText';
 import {addToneMark} from '../../../src/text/pinyin';
 import {listSyllables} from '../readings/syllables';
 
-const HEADWORD = String.raw`[A-Za-z\d]*\p{Script=Han}[\p{Script=Han}A-Za-z\d，、·]*`;
+const HEADWORD = String.raw`[A-Za-z\dα-ω∼]*\p{Script=Han}[\p{Script=Han}A-Za-z\d，、·…]*`;
 
 /** A cited word, such as 裡|里[li3]. Groups: traditional, simplified, pinyin. */
 export const CITATION = String.raw`(${HEADWORD})(?:\|(${HEADWORD}))?(?: ?\[([^\]]*)\])?`;

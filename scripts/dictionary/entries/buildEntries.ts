@@ -8,14 +8,19 @@ import type {BuiltEntry, SourceEntry} from '../types';
 import {addComposedPinyin} from './composedPinyin';
 import {computeRank, getVariety, isMinorEntry} from './ranking';
 
-/** True for two rows that CC-CEDICT repeats for two traditional spellings: 台灣, 臺灣. */
+/**
+ * True for a row that CC-CEDICT repeats for two traditional spellings (台灣, 臺灣),
+ * and for a glossary row with the meaning that CC-CEDICT gives (腸粉).
+ */
 function isSameWord(entry: SourceEntry, other: SourceEntry): boolean {
-  return (
-    other !== entry &&
-    other.origin === entry.origin &&
-    other.pinyin === entry.pinyin &&
-    other.sourceSenses[0] === entry.sourceSenses[0]
-  );
+  if (other === entry || entry.origin !== 'cedict') {
+    return false;
+  }
+  const [sense] = entry.sourceSenses;
+  const [otherSense] = other.sourceSenses;
+  return other.origin === 'glossary'
+    ? other.traditional === entry.traditional && sense.includes(otherSense)
+    : other.pinyin === entry.pinyin && sense === otherSense;
 }
 
 /** Fills in a missing definition or jyutping from the equivalent entries. */

@@ -17,6 +17,9 @@ const SURNAME_SENSE = /^複?姓。/;
 const NAME_SENSE =
   /名[。，]|位[於在居]|[簡別舊通俗尊合總]稱|西元|朝代|民族|首都|人[。，]|[》〉]/;
 
+/** Many counties and districts share a name, so the MOE may describe another one. */
+const SMALL_PLACE = /\b(?:county|district|township)\b(?!.*Taiwan)/i;
+
 function removeTones(pinyin: string | null): string | undefined {
   return pinyin?.replace(/\d/g, '');
 }
@@ -72,6 +75,9 @@ export function matchMoeRows(
   function findLeadingSense(entry: BuiltEntry, row: MoeRow): number | null {
     if (entry.gloss?.startsWith('surname ')) {
       return findSenseIndex(row, SURNAME_SENSE);
+    }
+    if (entry.isProperNoun && SMALL_PLACE.test(entry.gloss ?? '')) {
+      return null;
     }
     if (entry.isProperNoun) {
       return selectSense(entry, row.senses) ?? findSenseIndex(row, NAME_SENSE);

@@ -1,9 +1,8 @@
 import initSqlJs from 'sql.js';
 import {writeEngineTables} from '../../engine/writeEngineTables';
 import {wrapSqlJsDatabase} from '../../lib/sqlJsDatabase';
-import {findInvalidFiles, listSourceFiles} from '../downloads/manifest';
 import {loadEntries} from '../loadEntries';
-import {matchMoeRows} from '../moe/matchMoeRows';
+import {matchMoeRows, type MoeMatch} from '../moe/matchMoeRows';
 import {loadMoeRows} from '../sources/moe';
 import {loadCredits} from './credits';
 import {assignFrequencies} from './frequencies';
@@ -16,27 +15,16 @@ export interface BuiltDatabase {
   summary: string;
 }
 
-function verifyDownloads(downloadsDirectory: string): void {
-  const [invalidFile] = findInvalidFiles(downloadsDirectory, listSourceFiles());
-  if (invalidFile) {
-    throw new Error(
-      `Checksum mismatch for ${invalidFile.path} in ${downloadsDirectory}. Run "npm run dictionary:download" to replace it.`,
-    );
-  }
-}
-
 export async function buildDatabase(
   version: string,
   downloadsDirectory: string | null,
 ): Promise<BuiltDatabase> {
-  if (downloadsDirectory) {
-    verifyDownloads(downloadsDirectory);
-  }
   const entries = loadEntries(downloadsDirectory);
   const frequencies = assignFrequencies(entries);
+  const spellings = new Set(entries.map(entry => entry.traditional));
   const moeMatches = downloadsDirectory
-    ? matchMoeRows(entries, loadMoeRows(downloadsDirectory))
-    : new Map();
+    ? matchMoeRows(entries, loadMoeRows(downloadsDirectory, spellings))
+    : new Map<number, MoeMatch>();
   const sources = await loadCredits(downloadsDirectory);
 
   const {Database} = await initSqlJs();
@@ -54,7 +42,6 @@ export async function buildDatabase(
     });
     writeEngineTables(connection, entries);
     connection.run('COMMIT');
-    connection.run('VACUUM');
     const content = connection.export();
     const inventory = await readInventory(
       wrapSqlJsDatabase(connection),

@@ -24,12 +24,12 @@ const PRONUNCIATION_NOTE = /\bpr\./;
 function parseSenses(text: string): string[] {
   return text
     .replace(PART_OF_SPEECH, ' ')
+    .replace(BRACKETED_NOTE, '')
     .split(SENSE_SEPARATOR)
     .filter(sense => !PRONUNCIATION_NOTE.test(sense))
     .map(sense =>
       sense
         .replace(MEASURE_WORDS, '')
-        .replace(BRACKETED_NOTE, '')
         .replace(PINYIN_AFTER_WORD, '')
         .replace(/\s*[;|]\s*/g, '; ')
         .replace(/\s+/g, ' ')

@@ -58,26 +58,37 @@ export function parseMoeConcise(json: string): MoeRow[] {
   }));
 }
 
-export function parseMoeRevised(json: string): MoeRow[] {
+/** Skips the records whose headword is not in `spellings`. */
+export function parseMoeRevised(
+  json: string,
+  spellings: ReadonlySet<string>,
+): MoeRow[] {
   const records: Record<string, RevisedRecord> = JSON.parse(json);
-  return Object.values(records).flatMap(record =>
-    record.h.map(({p: pinyin = '', d: senses = []}) => ({
-      sourceName: DOWNLOADED_SOURCE_NAMES.moeRevised,
-      traditional: removeLinkMarkup(record.t),
-      pinyin: parsePinyin(pinyin),
-      senses: senses.flatMap(sense => splitLines(removeLinkMarkup(sense.f))),
-    })),
-  );
+  return Object.values(records)
+    .filter(record => spellings.has(removeLinkMarkup(record.t)))
+    .flatMap(record =>
+      record.h.map(({p: pinyin = '', d: senses = []}) => ({
+        sourceName: DOWNLOADED_SOURCE_NAMES.moeRevised,
+        traditional: removeLinkMarkup(record.t),
+        pinyin: parsePinyin(pinyin),
+        senses: senses.flatMap(sense => splitLines(removeLinkMarkup(sense.f))),
+      })),
+    );
 }
 
-/** Returns the rows of the concise dictionary, then those of the revised one. */
-export function loadMoeRows(downloadsDirectory: string): MoeRow[] {
+/** Returns the rows of the concise dictionary, then the revised one's for `spellings`. */
+export function loadMoeRows(
+  downloadsDirectory: string,
+  spellings: ReadonlySet<string>,
+): MoeRow[] {
   const readText = (path: string): string =>
     readFileSync(join(downloadsDirectory, path), 'utf8');
   const revisedRows = readdirSync(join(downloadsDirectory, 'moe-revised'))
     .filter(fileName => /^\d+\.txt$/.test(fileName))
     .sort()
-    .flatMap(fileName => parseMoeRevised(readText(`moe-revised/${fileName}`)));
+    .flatMap(fileName =>
+      parseMoeRevised(readText(`moe-revised/${fileName}`), spellings),
+    );
   return [
     ...parseMoeConcise(readText('moe-concised/dict_concised.json')),
     ...revisedRows,
