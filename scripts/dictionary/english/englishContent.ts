@@ -58,23 +58,26 @@ export function createEnglishContent(
   const listedSenses = hasOwnMeaning
     ? entry.sourceSenses
     : uniq([...resolvedSenses, ...entry.sourceSenses]);
+  const senses = sortBy(
+    listedSenses,
+    sense => getSenseKind(sense) === 'note',
+    isMinorSense,
+  )
+    .map(formatSense)
+    .filter(sense => sense !== '');
   const inheritedGloss = hasOwnMeaning
     ? undefined
     : findEquivalentEntry(entry, resolver)?.ownGloss;
 
   return {
-    senses: sortBy(
-      listedSenses,
-      sense => getSenseKind(sense) === 'note',
-      isMinorSense,
-    )
-      .map(formatSense)
-      .filter(sense => sense !== ''),
+    senses,
     gloss:
       entry.ownGloss ??
       inheritedGloss ??
       createComponentGloss(entry, resolvedSenses, resolver) ??
-      createGloss(resolvedSenses, entry.isProperNoun),
+      createGloss(resolvedSenses, entry.isProperNoun) ??
+      senses[0] ??
+      null,
     measureWords: listMeasureWords(listedSenses),
   };
 }

@@ -10,6 +10,7 @@ import {
 } from '../sources/cedict';
 import {
   loadDefinitionRows,
+  loadPinyinCorrectionRows,
   loadSenseOrderRows,
   type SenseOrderRow,
 } from '../sources/projectData';
@@ -39,18 +40,27 @@ export function createCedictEntries(
   const homographs = groupBy(rows, row => row.traditional);
   const definitions = keyBy(loadDefinitionRows(), formatCedictKey);
   const corrections = keyBy(loadSenseOrderRows(), formatCedictKey);
+  const pinyinCorrections = keyBy(loadPinyinCorrectionRows(), formatCedictKey);
+
+  function getPinyin(row: CedictRow): string | null {
+    const correction = pinyinCorrections[formatCedictKey(row)];
+    return alignReading(
+      row.traditional,
+      correction?.correctedPinyin ?? row.pinyin,
+    );
+  }
 
   return rows.map(row => {
     const {simplified, traditional} = row;
     const key = formatCedictKey(row);
     const correction: Partial<SenseOrderRow> = corrections[key] ?? {};
-    const pinyin = alignReading(traditional, row.pinyin);
+    const pinyin = getPinyin(row);
     const taiwanPinyin = alignReading(
       traditional,
       findTaiwanReading(row.senses) ?? '',
     );
     const homographReadings = homographs[traditional].flatMap(
-      homograph => alignReading(traditional, homograph.pinyin) ?? [],
+      homograph => getPinyin(homograph) ?? [],
     );
     return {
       simplified,

@@ -55,7 +55,7 @@ function listDictionarySources(): DictionarySource[] {
       name: 'CC-CEDICT',
       version: getCedictDate(),
       credit:
-        'Words, pinyin and English senses by the CC-CEDICT contributors, published by MDBG (cc-cedict.org). Headnote reorders, reformats and shortens the senses.',
+        'Words, pinyin and English senses by the CC-CEDICT contributors, published by MDBG (cc-cedict.org). Headnote reorders, reformats and shortens the senses, and corrects a few readings.',
       ...getSpdxLicence('CC-BY-SA-4.0'),
     },
     {

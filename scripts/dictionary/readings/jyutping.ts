@@ -2,6 +2,7 @@ import {memoize} from 'lodash';
 import {customize, getJyutpingCandidates} from 'to-jyutping';
 import {loadCharacterJyutpingRows} from '../sources/projectData';
 import type {Unihan} from '../sources/unihan';
+import {getDefaultPinyin} from './pinyin';
 import {joinSyllables, listHanCharacters} from './syllables';
 
 /**
@@ -54,12 +55,15 @@ export function createJyutpingComposer(unihan: Unihan): JyutpingComposer {
     isPolyphone: boolean,
   ): string | null {
     const candidates = listCandidates(character);
-    const tonePattern = isPolyphone && CORRESPONDING_TONES[syllable.slice(-1)];
+    // The commonest Mandarin reading goes with the commonest Cantonese one.
+    const isSecondaryReading =
+      isPolyphone && syllable !== getDefaultPinyin(character);
+    const tonePattern = isSecondaryReading
+      ? CORRESPONDING_TONES[syllable.slice(-1)]
+      : undefined;
     return (
       listedSyllables.get(character + syllable)?.[0] ??
-      candidates.find(
-        candidate => tonePattern && tonePattern.test(candidate),
-      ) ??
+      candidates.find(candidate => tonePattern?.test(candidate)) ??
       candidates[0] ??
       unihan.jyutping.get(character) ??
       null

@@ -11,10 +11,11 @@ export interface CcCantoRow {
 
 /** Rows whose headword has punctuation are patterns or sayings, not words. */
 const ROW = /^([\p{Script=Han}A-Za-z]+) \S+ \[.*?\] \{(.*?)\} \/(.*)\//gmu;
-/** A slash between spaces joins alternatives within one sense. */
-const SENSE_SEPARATOR = /(?<! )\/|\/(?! )|(?:^|[;\s)])\s*\(?\d{1,2}[.)](?!\d)/;
+/** A slash between spaces or in brackets joins alternatives within one sense. */
+const SENSE_SEPARATOR =
+  /(?:(?<! )\/|\/(?! ))(?![^(]*[a-z]\))|(?:^|[;\s)])\s*\(?\d{1,2}[.)](?!\d)/;
 const PART_OF_SPEECH =
-  /\((?:noun|verb|adjective|adverb|pronoun|conjunction|preposition|phrase|phrasal verb|n|v|adj|adv|Cant|Cantonese|spoken)\.?(?: ?\/ ?\w+)*\)/gi;
+  /\((?:noun|verb|adjective|adverb|pronoun|conjunction|preposition|phrase|phrasal verb|n|v|adj|adv|Cant|Cantonese|spoken)\.?(?: ?\/ ?\w+)*\)|^(?:noun|verb|adjective|adverb|pronoun);/gi;
 /** "[colloquial]", or the simplified spelling after a cited word. */
 const BRACKETED_NOTE = / ?\[[^\]]*\]/g;
 const MEASURE_WORDS = / ?\bM: .*/;

@@ -19,6 +19,10 @@ export interface SenseOrderRow extends CedictKey {
   gloss: string;
 }
 
+export interface PinyinCorrectionRow extends CedictKey {
+  correctedPinyin: string;
+}
+
 export interface GlossaryRow {
   traditional: string;
   simplified: string;
@@ -67,6 +71,10 @@ export function loadDefinitionRows(): DefinitionRow[] {
 
 export function loadSenseOrderRows(): SenseOrderRow[] {
   return readTable('sense-order.tsv');
+}
+
+export function loadPinyinCorrectionRows(): PinyinCorrectionRow[] {
+  return readTable('pinyin-corrections.tsv');
 }
 
 export function loadGlossaryRows(): GlossaryRow[] {

@@ -11,8 +11,10 @@ import {
   listDefinitionPaths,
   loadDefinitionRows,
   loadGlossaryRows,
+  loadSenseOrderRows,
   readTable,
 } from '../../../scripts/dictionary/sources/projectData';
+import {isCleanGloss} from '../../../scripts/dictionary/textCoverage';
 import {selectScript} from '../../../src/dictionary/storedText';
 
 const CEDICT_KEYS = new Set(loadCedictRows().map(formatCedictKey));
@@ -21,6 +23,7 @@ describe.each([
   ...listDefinitionPaths(),
   'sense-order.tsv',
   'merged-entries.tsv',
+  'pinyin-corrections.tsv',
 ])('%s', path => {
   const keys = readTable<CedictKey>(path).map(formatCedictKey);
 
@@ -58,6 +61,12 @@ test('every definition is a short sentence that says more than its headword', ()
   );
 
   expect(invalidRows).toEqual([]);
+});
+
+test('no gloss has source markup', () => {
+  const rows = [...loadSenseOrderRows(), ...loadGlossaryRows()];
+
+  expect(rows.filter(row => !isCleanGloss(row.gloss))).toEqual([]);
 });
 
 test('every glossary row has one syllable for each Han character', () => {
