@@ -2,6 +2,8 @@ import {addToneMark, parseSyllable} from './pinyin';
 import type {Pronunciation, Reading} from './types';
 import {convertToZhuyin} from './zhuyin';
 
+export type Notation = 'pinyin' | 'zhuyin' | 'jyutping';
+
 export interface ReadingOptions {
   pronunciation: Pronunciation;
   mandarinNotation: 'pinyin' | 'zhuyin';
@@ -91,9 +93,7 @@ export function formatReading(
   return {text, syllables};
 }
 
-export function getNotationName(
-  options: ReadingOptions,
-): 'pinyin' | 'zhuyin' | 'jyutping' {
+export function getNotationName(options: ReadingOptions): Notation {
   return options.pronunciation === 'cantonese'
     ? 'jyutping'
     : options.mandarinNotation;

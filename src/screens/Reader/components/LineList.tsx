@@ -12,7 +12,7 @@ import {
   useState,
 } from 'react';
 import {useTheme} from '../../../design-system/themeContext';
-import type {Pronunciation} from '../../../text/types';
+import type {Notation} from '../../../text/readingFormat';
 import {computeLineBreaks, type Line} from '../domain/lineBreaks';
 import {computeLineMetrics} from '../domain/lineMetrics';
 import {findSpanIndex} from '../domain/offsets';
@@ -25,7 +25,7 @@ import {ReaderLine} from './ReaderLine';
 interface LineListProps {
   pageWidth: number;
   fontSize: number;
-  pronunciation: Pronunciation;
+  notation: Notation;
 }
 
 /** Points of off-screen text kept mounted on each side of the viewport. */
@@ -40,14 +40,14 @@ function getLineKey(line: Line): string {
 function LineListView({
   pageWidth,
   fontSize,
-  pronunciation,
+  notation,
 }: LineListProps): ReactElement {
   const theme = useTheme();
   const {store} = useReaderSession();
   const tokens = useReader(state => state.annotatedText.tokens);
   const metrics = useMemo(
-    () => computeLineMetrics(pageWidth, fontSize, pronunciation),
-    [fontSize, pageWidth, pronunciation],
+    () => computeLineMetrics(pageWidth, fontSize, notation),
+    [fontSize, pageWidth, notation],
   );
   const appearance = useMemo(
     () => ({metrics, styles: createLineStyles(theme, metrics)}),

@@ -10,6 +10,8 @@ import {StatusMessage} from '../../../design-system/components/StatusMessage';
 import {SIZE} from '../../../design-system/tokens';
 import {useHasElapsed} from '../../../hooks/useHasElapsed';
 import {useSetting} from '../../../stores/runtimeContext';
+import {getNotationName} from '../../../text/readingFormat';
+import {useReaderOptions} from '../hooks/useReaderOptions';
 import {useReader, useReaderSession} from '../store/readerContext';
 import {LineList} from './LineList';
 
@@ -27,7 +29,7 @@ function LoadingState(): ReactElement | null {
 export function ReaderPage(): ReactElement {
   const {openPassage} = useReaderSession();
   const status = useReader(state => state.status);
-  const pronunciation = useReader(state => state.pronunciation);
+  const notation = getNotationName(useReaderOptions());
   const {fontScale} = useWindowDimensions();
   const {width} = useSafeAreaFrame();
   const {left, right} = useSafeAreaInsets();
@@ -56,10 +58,10 @@ export function ReaderPage(): ReactElement {
   }
   return (
     <LineList
-      key={`${pageWidth} ${fontSize} ${pronunciation}`}
+      key={`${pageWidth} ${fontSize} ${notation}`}
       pageWidth={pageWidth}
       fontSize={fontSize}
-      pronunciation={pronunciation}
+      notation={notation}
     />
   );
 }

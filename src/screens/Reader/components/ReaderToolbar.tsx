@@ -48,6 +48,7 @@ export function ReaderToolbar({
   const {togglePronunciation, revealAll, clearAll} = useReaderSession();
   const options = useReaderOptions();
   const {pronunciation} = options;
+  const hasDictionaryError = useReader(state => state.hasDictionaryError);
   const languageBadge = (
     <View style={styles.languageBadge}>
       <AppText allowFontScaling={false} style={styles.languageCharacter}>
@@ -87,11 +88,13 @@ export function ReaderToolbar({
           <ToolbarButton
             icon="eye-outline"
             label={`Reveal all ${getNotationName(options)}`}
+            disabled={hasDictionaryError}
             onPress={revealAll}
           />
           <ToolbarButton
             icon="eye-off-outline"
             label="Clear all"
+            disabled={hasDictionaryError}
             onPress={clearAll}
           />
           <ToolbarButton

@@ -1,4 +1,4 @@
-import type {Pronunciation} from '../../../text/types';
+import type {Notation} from '../../../text/readingFormat';
 
 /** All values are in points. An x coordinate counts from the edge of the page. */
 export interface LineMetrics {
@@ -17,10 +17,16 @@ export interface LineMetrics {
   definitionLineHeight: number;
 }
 
-/** Jyutping syllables are longer, since each ends in a tone number. */
-const CELL_WIDTH_EM: Record<Pronunciation, number> = {
-  mandarin: 1.08,
-  cantonese: 1.25,
+/** A jyutping syllable ends in a digit, and a zhuyin one has up to three full-width symbols. */
+const CELL_WIDTH_EM: Record<Notation, number> = {
+  pinyin: 1.08,
+  jyutping: 1.25,
+  zhuyin: 1.4,
+};
+const RUBY_FONT_SIZE_EM: Record<Notation, number> = {
+  pinyin: 0.5,
+  jyutping: 0.5,
+  zhuyin: 0.42,
 };
 const MIN_RUBY_FONT_SIZE = 10;
 const MIN_DEFINITION_FONT_SIZE = 13;
@@ -29,9 +35,12 @@ const ANNOTATION_LINE_HEIGHT_EM = 1.4;
 export function computeLineMetrics(
   pageWidth: number,
   fontSize: number,
-  pronunciation: Pronunciation,
+  notation: Notation,
 ): LineMetrics {
-  const rubyFontSize = Math.max(MIN_RUBY_FONT_SIZE, 0.5 * fontSize);
+  const rubyFontSize = Math.max(
+    MIN_RUBY_FONT_SIZE,
+    RUBY_FONT_SIZE_EM[notation] * fontSize,
+  );
   const definitionFontSize = Math.max(
     MIN_DEFINITION_FONT_SIZE,
     Math.round(5 + 0.375 * fontSize),
@@ -40,7 +49,7 @@ export function computeLineMetrics(
     pageWidth,
     pageMargin: 20,
     fontSize,
-    cellWidth: CELL_WIDTH_EM[pronunciation] * fontSize,
+    cellWidth: CELL_WIDTH_EM[notation] * fontSize,
     wordGap: 0.2 * fontSize,
     textHeight: Math.round(1.42 * fontSize),
     lineGap: Math.round(0.25 * fontSize),

@@ -1,5 +1,9 @@
 import type {Runtime} from '../../../stores/runtime';
-import type {ReaderState, ReaderStore} from './readerStore';
+import {
+  hasLoadedWords,
+  type ReaderState,
+  type ReaderStore,
+} from './readerStore';
 
 export interface LayerActions {
   /** Raises hidden words to layer 1 and leaves layers 2 and 3. */
@@ -21,6 +25,9 @@ export function createLayerActions(
   function updateLayers(
     applyChanges: (state: Pick<ReaderState, 'words' | 'isAllRevealed'>) => void,
   ): void {
+    if (!hasLoadedWords(store.getState())) {
+      return;
+    }
     store.setState(applyChanges);
     const {words, annotatedText, isAllRevealed} = store.getState();
     const tapStates = Object.entries(words).flatMap(([tokenIndex, {layer}]) =>

@@ -22,6 +22,11 @@ export type ReaderStore = Mutate<
   [['zustand/immer', never]]
 >;
 
+/** False while the stored annotations are not loaded, and so must not be overwritten. */
+export function hasLoadedWords(state: ReaderState): boolean {
+  return state.status === 'ready' && !state.hasDictionaryError;
+}
+
 export function createReaderStore(): ReaderStore {
   return createStore<ReaderState>()(
     immer((): ReaderState => ({
