@@ -67,7 +67,7 @@ const green: Theme = {
     cardBackground: '#EEF6EB',
     controlBackground: '#D0E1CB',
     selectedControlBackground: '#EEF6EB',
-    highlightBackground: '#F6E9CF',
+    highlightBackground: '#C4DEBB',
     text: '#1A211A',
     mutedText: '#505E50',
     divider: '#C3D6BE',

@@ -16,7 +16,7 @@ export function Spinner({label}: {label: string}): ReactElement {
 
 const styles = StyleSheet.create({
   container: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,

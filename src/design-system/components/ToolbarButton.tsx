@@ -10,6 +10,7 @@ interface ToolbarButtonProps {
   label: string;
   onPress(): void;
   hint?: string;
+  disabled?: boolean;
   /** Set only on a button that opens a panel. */
   isExpanded?: boolean;
 }
@@ -19,6 +20,7 @@ export function ToolbarButton({
   label,
   onPress,
   hint,
+  disabled,
   isExpanded,
 }: ToolbarButtonProps): ReactElement {
   const canWrap = label.includes(' ');
@@ -27,6 +29,7 @@ export function ToolbarButton({
       aria-label={label}
       aria-expanded={isExpanded}
       accessibilityHint={hint}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.button, canWrap && styles.shrinkable]}
     >

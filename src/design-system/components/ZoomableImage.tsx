@@ -6,14 +6,10 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {createStyleHook} from '../themeContext';
-import {DURATION_MS, RADIUS, SPACING} from '../tokens';
+import {RADIUS, SPACING} from '../tokens';
+import type {Zoom} from '../useZoom';
 import {
   applyPan,
   applyPinch,
@@ -21,17 +17,16 @@ import {
   IDENTITY_TRANSFORM,
   type Size,
 } from '../zoomGeometry';
-import {IconButton} from './IconButton';
 
 interface ZoomableImageProps {
   uri: string;
   label: string;
   imageSize: Size;
+  zoom: Zoom;
   /** Draws over the image and zooms with it. `pixelScale` is points per image pixel. */
   renderOverlay?(pixelScale: number): ReactNode;
 }
 
-const BUTTON_ZOOM_TRANSFORM = {...IDENTITY_TRANSFORM, scale: 2};
 /** A shorter drag is a tap on the overlay. */
 const MIN_PAN_DISTANCE = 10;
 
@@ -39,18 +34,16 @@ export function ZoomableImage({
   uri,
   label,
   imageSize,
+  zoom: {transform, isZoomed, setIsZoomed},
   renderOverlay,
 }: ZoomableImageProps): ReactElement {
-  const styles = useStyles();
   const [viewport, setViewport] = useState<Size>({width: 0, height: 0});
-  const [isZoomed, setIsZoomed] = useState(false);
-  const transform = useSharedValue(IDENTITY_TRANSFORM);
   const content = fitSize(imageSize, viewport, SPACING.lg);
 
   useEffect(() => {
     transform.set(IDENTITY_TRANSFORM);
     setIsZoomed(false);
-  }, [transform, viewport.width]);
+  }, [setIsZoomed, transform, viewport.width]);
 
   const pinchGesture = usePinchGesture({
     onUpdate: event => {
@@ -77,12 +70,6 @@ export function ZoomableImage({
     return {transform: [{translateX: x}, {translateY: y}, {scale}]};
   });
 
-  function toggleZoom(): void {
-    const target = isZoomed ? IDENTITY_TRANSFORM : BUTTON_ZOOM_TRANSFORM;
-    transform.set(withTiming({...target}, {duration: DURATION_MS.slow}));
-    setIsZoomed(!isZoomed);
-  }
-
   return (
     <View
       style={styles.viewport}
@@ -106,28 +93,12 @@ export function ZoomableImage({
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.zoomButton}>
-        <IconButton
-          icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-          label={isZoomed ? 'Zoom out' : 'Zoom in'}
-          onPress={toggleZoom}
-        />
-      </View>
     </View>
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
+const styles = StyleSheet.create({
   viewport: {flex: 1, overflow: 'hidden'},
   gestureArea: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   image: {borderRadius: RADIUS.sm},
-  zoomButton: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.md,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.controlBackground,
-  },
-}));
+});

@@ -7,6 +7,7 @@ import {StatusMessage} from '../../design-system/components/StatusMessage';
 import {TopBar} from '../../design-system/components/TopBar';
 import {ZoomableImage} from '../../design-system/components/ZoomableImage';
 import {useSharedStyles} from '../../design-system/sharedStyles';
+import {useZoom} from '../../design-system/useZoom';
 import type {ScreenProps} from '../../navigation/routes';
 import {useContentImport} from '../../navigation/useContentImport';
 import {useRuntime} from '../../stores/runtimeContext';
@@ -31,6 +32,7 @@ export function PictureSelectScreen({
     useLineSelection(lines.length);
   const savePassage = usePictureSave(image.fileName, source);
   const {pickImage} = useContentImport('replace');
+  const zoom = useZoom();
   const hasLines = lines.length > 0;
   const selectedText = joinSelectedLines(lines, selectedIndexes);
 
@@ -52,6 +54,7 @@ export function PictureSelectScreen({
       selectedCount={selectedIndexes.size}
       lineCount={lines.length}
       selectedText={selectedText}
+      zoom={zoom}
       onRetake={retakePicture}
       onRead={() => savePassage(selectedText)}
     />
@@ -74,6 +77,7 @@ export function PictureSelectScreen({
             uri={imageUri}
             label="Your picture"
             imageSize={image}
+            zoom={zoom}
             renderOverlay={pixelScale => (
               <LineOverlay
                 lines={lines}
@@ -86,7 +90,9 @@ export function PictureSelectScreen({
           />
           {isRecognising && (
             <View style={styles.spinnerOverlay}>
-              <Spinner label="Looking for Chinese text…" />
+              <View style={sharedStyles.card}>
+                <Spinner label="Looking for Chinese text…" />
+              </View>
             </View>
           )}
         </View>

@@ -4,6 +4,8 @@ import {Button} from '../../design-system/components/Button';
 import {StatusMessage} from '../../design-system/components/StatusMessage';
 import {TopBar} from '../../design-system/components/TopBar';
 import {ZoomableImage} from '../../design-system/components/ZoomableImage';
+import {ZoomButton} from '../../design-system/components/ZoomButton';
+import {useZoom} from '../../design-system/useZoom';
 import {useAsyncValue} from '../../hooks/useAsyncValue';
 import type {ScreenProps} from '../../navigation/routes';
 import {useRuntime} from '../../stores/runtimeContext';
@@ -13,6 +15,7 @@ export function SourcePictureScreen({
   route,
 }: ScreenProps<'SourcePicture'>): ReactElement {
   const {services} = useRuntime();
+  const zoom = useZoom();
   const imageUri = services.fileStore.getUri(route.params.fileName);
   const imageSize = useAsyncValue(
     useCallback(() => services.getImageSize(imageUri), [imageUri, services]),
@@ -20,13 +23,20 @@ export function SourcePictureScreen({
 
   return (
     <ScreenLayout
-      header={<TopBar title="Source picture" onBack={navigation.goBack} />}
+      header={
+        <TopBar
+          title="Source picture"
+          onBack={navigation.goBack}
+          actions={imageSize.value && <ZoomButton zoom={zoom} />}
+        />
+      }
     >
       {imageSize.value && (
         <ZoomableImage
           uri={imageUri}
           label="The picture this passage came from"
           imageSize={imageSize.value}
+          zoom={zoom}
         />
       )}
       {imageSize.status === 'failed' && (

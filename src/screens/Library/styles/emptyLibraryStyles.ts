@@ -26,7 +26,7 @@ export const useEmptyLibraryStyles = createStyleHook(({colors}) => ({
   characterCell: {alignItems: 'center'},
   syllable: {fontSize: 22, lineHeight: 28},
   character: {fontSize: 72, lineHeight: 92},
-  title: {maxWidth: 280, textAlign: 'center'},
+  title: {maxWidth: 244, textAlign: 'center'},
   hint: {marginTop: SPACING.sm, textAlign: 'center'},
   tiles: {gap: SPACING.md},
   sideTiles: {width: '56%'},

@@ -3,13 +3,16 @@ import {View} from 'react-native';
 import {AppText} from '../../../design-system/components/AppText';
 import {BottomBar} from '../../../design-system/components/BottomBar';
 import {Button} from '../../../design-system/components/Button';
+import {ZoomButton} from '../../../design-system/components/ZoomButton';
 import {useIsShortScreen} from '../../../design-system/useIsShortScreen';
+import type {Zoom} from '../../../design-system/useZoom';
 import {usePictureSelectStyles} from '../styles/pictureSelectStyles';
 
 interface SelectionBarProps {
   selectedCount: number;
   lineCount: number;
   selectedText: string;
+  zoom: Zoom;
   onRetake(): void;
   onRead(): void;
 }
@@ -18,6 +21,7 @@ export function SelectionBar({
   selectedCount,
   lineCount,
   selectedText,
+  zoom,
   onRetake,
   onRead,
 }: SelectionBarProps): ReactElement {
@@ -26,19 +30,22 @@ export function SelectionBar({
   const hasSelection = selectedCount > 0;
   return (
     <BottomBar style={[styles.bar, isShortScreen && styles.sideBySideBar]}>
-      <View style={styles.summary}>
-        <AppText variant="caption" color="mutedText">
-          {selectedCount} of {lineCount} {lineCount === 1 ? 'line' : 'lines'}
-        </AppText>
-        <AppText
-          color={hasSelection ? 'text' : 'mutedText'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {hasSelection
-            ? selectedText.replace(/\n+/g, ' · ')
-            : 'Tap the lines you want to read'}
-        </AppText>
+      <View style={styles.summaryRow}>
+        <View style={styles.summary}>
+          <AppText variant="caption" color="mutedText">
+            {selectedCount} of {lineCount} {lineCount === 1 ? 'line' : 'lines'}
+          </AppText>
+          <AppText
+            color={hasSelection ? 'text' : 'mutedText'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {hasSelection
+              ? selectedText.replace(/\n+/g, ' · ')
+              : 'Tap the lines you want to read'}
+          </AppText>
+        </View>
+        <ZoomButton zoom={zoom} />
       </View>
       <View style={styles.actions}>
         <Button

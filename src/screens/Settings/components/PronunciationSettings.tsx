@@ -17,7 +17,7 @@ export function PronunciationSettings(): ReactElement {
         }
       />
       <ChoiceRow
-        label="Mandarin in"
+        label="Notation"
         optionLabels={{pinyin: 'Pinyin', zhuyin: 'Zhuyin'}}
         value={settings.mandarinNotation}
         onChange={mandarinNotation => updateSettings({mandarinNotation})}
