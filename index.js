@@ -1,4 +1,8 @@
 import {AppRegistry} from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {App} from './App';
 import {name as appName} from './app.json';
 import {createNativeServices} from './src/native/createNativeServices';
@@ -6,7 +10,11 @@ import {createNativeServices} from './src/native/createNativeServices';
 const services = createNativeServices();
 
 function Root() {
-  return <App services={services} />;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -41,6 +41,7 @@ const OUTPUTS: IconOutput[] = [
     pixelSize: 1024,
     css: '',
   },
+  {path: 'assets/app-logo.png', pixelSize: 288, css: ''},
   ...Object.entries(ANDROID_DENSITIES).flatMap(([density, scale]) =>
     ANDROID_ICONS.map(({name, dpSize, css}) => ({
       path: `android/app/src/main/res/mipmap-${density}/${name}.png`,

@@ -1,23 +1,19 @@
 import {useRef} from 'react';
 
-/**
- * Wraps `action` so that a call is ignored while an earlier one is pending,
- * for at most `lockTimeoutMs`. A double tap then acts once.
- */
+/** Ignores a call while an earlier one is pending, so that a double tap acts once. */
 export function useSingleFlight<Args extends unknown[]>(
   action: (...args: Args) => Promise<void>,
-  lockTimeoutMs: number = Infinity,
 ): (...args: Args) => Promise<void> {
-  const lockDeadline = useRef(0);
+  const isPending = useRef(false);
   return async (...args) => {
-    if (Date.now() < lockDeadline.current) {
+    if (isPending.current) {
       return;
     }
-    lockDeadline.current = Date.now() + lockTimeoutMs;
+    isPending.current = true;
     try {
       await action(...args);
     } finally {
-      lockDeadline.current = 0;
+      isPending.current = false;
     }
   };
 }

@@ -3,10 +3,10 @@ import type {
   BatchQueryCommand,
   NitroSQLiteConnection,
 } from 'react-native-nitro-sqlite';
+import {createTaskQueue} from '../services/taskQueue';
+import type {EnqueueTask} from '../services/taskQueue';
 import type {SqlDatabase, SqlStatement, SqlValue} from '../services/types';
 import {DATA_DIRECTORY_NAME} from './fileSystem';
-import {createTaskQueue} from './taskQueue';
-import type {EnqueueTask} from './taskQueue';
 
 /**
  * nitro-sqlite allows one connection for each file and throws if it is closed

@@ -7,9 +7,6 @@ import {importContent} from '../stores/importContent';
 import {useRuntime} from '../stores/runtimeContext';
 import type {AppNavigation} from './routes';
 
-/** Long enough to ignore a double tap, and frees the button if a picker never settles. */
-const PICKER_LOCK_TIMEOUT_MS = 1000;
-
 interface ContentImport {
   openContent(content: IncomingContent, source: PassageSource): Promise<void>;
   pickImage(source: PickerSource): Promise<void>;
@@ -56,7 +53,7 @@ export function useContentImport(
     } else if (result.type !== 'cancelled') {
       await openContent(result, source);
     }
-  }, PICKER_LOCK_TIMEOUT_MS);
+  });
 
   return {openContent, pickImage};
 }

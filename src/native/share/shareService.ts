@@ -1,6 +1,6 @@
 import {Platform, Share} from 'react-native';
+import {createTaskQueue} from '../../services/taskQueue';
 import type {IncomingContent, ShareService} from '../../services/types';
-import {createTaskQueue} from '../taskQueue';
 import {createFileInbox} from './fileInbox';
 import {createUrlInbox} from './urlInbox';
 
