@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {joinSelectedLines} from '../../../src/screens/PictureSelect/domain/joinLines';
 import {sortInReadingOrder} from '../../../src/screens/PictureSelect/domain/readingOrder';
-import {LAYOUT_GENERATORS} from './support/layouts';
 import {CAPTURE_CONDITIONS, generateCapture} from './support/captures';
+import {LAYOUT_GENERATORS} from './support/layouts';
 
 const PARAMETERS = {seed: 20270108, numRuns: 25, endOnFailure: true};
 

@@ -88,6 +88,16 @@ describe('wrapped text', () => {
     expect(joinAllLines(lines)).toBe(`新图书馆今天开放\n${PARAGRAPH.join('')}`);
   });
 
+  test('breaks after a body-font heading that spans two columns', () => {
+    const heading = '学校附近的新图书馆今天正式开放';
+    const lines = [
+      ...createBlock([heading, ...PARAGRAPH.slice(0, 2)]),
+      createLine(PARAGRAPH[2], 13, 1.5),
+    ];
+
+    expect(joinAllLines(lines)).toBe(`${heading}\n${PARAGRAPH.join('')}`);
+  });
+
   test('breaks at extra space after a full last line', () => {
     const texts = ['那年冬天特别冷，我们全', '家搬到了山脚下的小镇。'];
     const lines = [...createBlock(texts), ...createBlock(PARAGRAPH, {y: 3.6})];

@@ -183,6 +183,27 @@ describe.each<[string, PositionedLine[]]>([
       createLine('27', 1.5, 12),
     ],
   ],
+  [
+    'a menu with prices in words',
+    createTable([
+      ['招牌红烧牛肉面', '每份二十八元整'],
+      ['重庆特色酸辣粉', '每份十五块五'],
+    ]),
+  ],
+  [
+    'a menu with translations',
+    createTable([
+      ['招牌红烧牛肉面', 'Beef noodle soup'],
+      ['农家番茄鸡蛋面', 'Tomato egg noodles'],
+    ]),
+  ],
+  [
+    'tiers of four characters',
+    convertToVertical([
+      ...createBlock(['春風吹來', '花都開了', '鳥也來了']),
+      ...createBlock(['秋風吹來', '葉都落了', '鳥也走了'], {x: 6}),
+    ]),
+  ],
 ])('%s', (_name, uprightLines) => {
   test.each([0, -4, 4, -10, 10])('is ordered at a tilt of %d°', degrees => {
     const lines = uprightLines.map(line =>

@@ -1,3 +1,4 @@
+import {containsHan} from '../../../text/passageText';
 import {computeMedian, groupConsecutive, matchesAtLeastHalf} from './arrays';
 import {findGutters} from './gutters';
 import {areSideBySide, getMaxLength, type LayoutLine} from './layoutLine';
@@ -11,6 +12,8 @@ import {
 type Strip = LayoutLine[];
 
 const MIN_COLUMN_LENGTH_EM = 5;
+/** Tables are rare in vertical text, so a tier may be shorter than a column. */
+const MIN_TIER_LENGTH_EM = 3;
 /** Table cells are rarely this long, so such lines need no other evidence. */
 const LONG_LINE_LENGTH_EM = 9;
 /** Lengths whose ratio is at least this count as equal. */
@@ -40,7 +43,7 @@ function isPriceStrip(strip: Strip): boolean {
 /** True if the lines of `strip` are typically about `columnLength` em long. */
 function fillsColumn(strip: Strip, columnLength: number): boolean {
   const minLength = Math.max(
-    MIN_COLUMN_LENGTH_EM,
+    strip[0]?.isOnVerticalPage ? MIN_TIER_LENGTH_EM : MIN_COLUMN_LENGTH_EM,
     MIN_EQUAL_LENGTH_RATIO * columnLength,
   );
   return matchesAtLeastHalf(strip, line => line.lengthInEm >= minLength);
@@ -54,6 +57,10 @@ function isProseStrip(strip: Strip): boolean {
     strip.some(line => hasProsePunctuation(line.text)) &&
     strip.some(line => !endsWithPunctuation(line.text))
   );
+}
+
+function isChineseStrip(strip: Strip): boolean {
+  return matchesAtLeastHalf(strip, line => containsHan(line.text));
 }
 
 function hasLongLines(strip: Strip): boolean {
@@ -73,6 +80,10 @@ function isColumnBoundary(left: Strip, right: Strip): boolean {
   }
   if (isProseStrip(left)) {
     return true;
+  }
+  if (isChineseStrip(left) !== isChineseStrip(right)) {
+    // Each line is beside its pinyin or its translation.
+    return false;
   }
   const strips = [left, right];
   const columnLength = getMaxLength(strips.flat());

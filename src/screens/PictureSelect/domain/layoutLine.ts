@@ -12,6 +12,7 @@ export interface LayoutLine {
   index: number;
   text: string;
   lengthInEm: number;
+  isOnVerticalPage: boolean;
   centerX: number;
   centerY: number;
   width: number;

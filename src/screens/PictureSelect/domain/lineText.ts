@@ -6,8 +6,8 @@ const NARROW_CHARACTER = /[ -\u024f]/;
 
 const AMOUNT = '[\\d０-９〇零一二两兩三四五六七八九十廿百千]';
 const CURRENCY_AMOUNT = `[¥￥$€£]\\s?[\\d.,]+|${AMOUNT}\\s?[元圆圓块塊蚊]|[时時][价價]`;
-const PRICE_UNIT = '(?:起|[/／每].{1,3})?';
-const PRICE_END = new RegExp(`(?:${CURRENCY_AMOUNT})${PRICE_UNIT}$`);
+const PRICE_SUFFIX = `(?:[起整半]|${AMOUNT}[角毛]?|[/／每一].{1,3})?`;
+const PRICE_END = new RegExp(`(?:${CURRENCY_AMOUNT})${PRICE_SUFFIX}$`);
 /** A bare price or a page number, after a space or leader dots. */
 const SEPARATE_NUMBER_END = /(?:^|[^a-z]\s|[…·]|\.\.)\d[\d.,:/–-]*$/i;
 const PAGE_NUMBER = /^[第\s·–—-]*\d{1,4}[页頁\s·–—-]*$/;

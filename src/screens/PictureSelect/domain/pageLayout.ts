@@ -26,6 +26,7 @@ function createLayoutLine(line: PositionedLine, index: number): LayoutLine {
     index,
     text,
     lengthInEm: Math.max(measureInEm(text), MIN_LENGTH_EM),
+    isOnVerticalPage: false,
     centerX: x + w / 2,
     centerY: y + h / 2,
     width: w,
@@ -55,6 +56,7 @@ function measureDirection(lines: LayoutLine[], direction: Direction): number {
 function rotateAnticlockwise(line: LayoutLine): LayoutLine {
   return {
     ...line,
+    isOnVerticalPage: true,
     centerX: line.centerY,
     centerY: -line.centerX,
     width: line.height,

@@ -60,6 +60,19 @@ function isNextColumn(block: Block, [next]: Block): boolean {
   );
 }
 
+/** Separates a column from the full-width lines directly above it. */
+function splitOffSpanningLines(block: Block, nextBlock?: Block): Block[] {
+  if (!nextBlock || !isNextColumn(block, nextBlock)) {
+    return [block];
+  }
+  const spansColumns = (line: LayoutLine): boolean =>
+    getRight(line) > getLeft(nextBlock[0]);
+  return groupConsecutive(
+    block,
+    (line, next) => spansColumns(line) === spansColumns(next),
+  );
+}
+
 /** Distant lines set the margins less strictly, since perspective slants them. */
 function getMarginsAt(block: Block, index: number): Interval {
   const nearbyLines = getWindow(block, index, MARGIN_WINDOW_RADIUS);
@@ -103,7 +116,10 @@ function measureBlock(block: Block): FlowLine[] {
 export function groupIntoFlows(
   orderedLines: readonly LayoutLine[],
 ): FlowLine[][] {
-  const blocks = groupConsecutive(orderedLines, isNextInBlock);
+  const blocks = groupConsecutive(orderedLines, isNextInBlock).flatMap(
+    (block, index, allBlocks) =>
+      splitOffSpanningLines(block, allBlocks[index + 1]),
+  );
   return groupConsecutive(blocks, isNextColumn).map(flow =>
     flow.flatMap(measureBlock),
   );

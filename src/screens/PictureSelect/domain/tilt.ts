@@ -11,11 +11,15 @@ import {
 
 const DEGREE = Math.PI / 180;
 const MAX_INFERRED_TILT = 25 * DEGREE;
-const TILT_STEP = 0.25 * DEGREE;
+const COARSE_TILT_STEP = DEGREE;
+const FINE_TILT_STEP = 0.2 * DEGREE;
 /** Near 45° a bounding box no longer determines the rectangle inside it. */
 const MAX_INVERTIBLE_TILT = 40 * DEGREE;
-const MAX_SAMPLE_COUNT = 24;
+/** Lines sampled at each end of the page, where a tilt moves the margins most. */
+const EDGE_SAMPLE_COUNT = 12;
 const ALIGNMENT_TOLERANCE_EM = 0.5;
+/** Rows line up by coincidence more often than margins do. */
+const ROW_ALIGNMENT_WEIGHT = 0.5;
 const SHAPE_ERROR_WEIGHT = 2;
 /** Bounds the effect of one line with leader dots or unrecognised characters. */
 const MAX_SHAPE_PENALTY = 1;
@@ -79,7 +83,9 @@ function scoreAlignment(lines: LayoutLine[], tolerance: number): number {
       ({centerY}) => centerY,
       tolerance,
     );
-    return Math.log1p(marginCount) + Math.log1p(rowCount);
+    return (
+      Math.log1p(marginCount) + ROW_ALIGNMENT_WEIGHT * Math.log1p(rowCount)
+    );
   });
   return computeSum(scores);
 }
@@ -114,32 +120,48 @@ function computeShapePenalty(lines: LayoutLine[]): number {
   );
 }
 
+function scoreTilt(lines: LayoutLine[], tilt: number): number {
+  const fontSize = computeMedian(
+    lines.map(line => Math.min(line.height, getAdvance(line))),
+  );
+  const uprightLines = lines.map(line => invertRotation(line, tilt));
+  return (
+    scoreAlignment(uprightLines, ALIGNMENT_TOLERANCE_EM * fontSize) -
+    computeShapePenalty(uprightLines) -
+    countCollisions(uprightLines) -
+    PENALTY_PER_RADIAN * Math.abs(tilt)
+  );
+}
+
+/** Returns the best-scoring tilt within `radius` of `center`. */
+function searchTilt(
+  lines: LayoutLine[],
+  center: number,
+  radius: number,
+  step: number,
+): number {
+  const stepCount = Math.round(radius / step);
+  let best = {tilt: center, score: -Infinity};
+  for (let index = -stepCount; index <= stepCount; index++) {
+    const tilt = center + index * step;
+    const score = scoreTilt(lines, tilt);
+    if (score > best.score) {
+      best = {tilt, score};
+    }
+  }
+  return best.tilt;
+}
+
 /**
  * Infers the page's clockwise tilt from axis-aligned boxes. A tilted line's box
  * is taller than its text needs, which gives the magnitude; margins and rows
  * line up only at the true angle, which gives the sign and the precision.
  */
 export function inferTilt(lines: readonly LayoutLine[]): number {
-  const sample = sortByKey(lines, line => line.centerY).slice(
-    0,
-    MAX_SAMPLE_COUNT,
+  const sample = sortByKey(lines, line => line.centerY).filter(
+    (_, index) =>
+      index < EDGE_SAMPLE_COUNT || index >= lines.length - EDGE_SAMPLE_COUNT,
   );
-  const fontSize = computeMedian(
-    sample.map(line => Math.min(line.height, getAdvance(line))),
-  );
-  const stepCount = Math.round(MAX_INFERRED_TILT / TILT_STEP);
-  let best = {tilt: 0, score: -Infinity};
-  for (let step = -stepCount; step <= stepCount; step++) {
-    const tilt = step * TILT_STEP;
-    const uprightLines = sample.map(line => invertRotation(line, tilt));
-    const score =
-      scoreAlignment(uprightLines, ALIGNMENT_TOLERANCE_EM * fontSize) -
-      computeShapePenalty(uprightLines) -
-      countCollisions(uprightLines) -
-      PENALTY_PER_RADIAN * Math.abs(tilt);
-    if (score > best.score) {
-      best = {tilt, score};
-    }
-  }
-  return best.tilt;
+  const coarseTilt = searchTilt(sample, 0, MAX_INFERRED_TILT, COARSE_TILT_STEP);
+  return searchTilt(sample, coarseTilt, COARSE_TILT_STEP, FINE_TILT_STEP);
 }
