@@ -64,8 +64,11 @@ function createCells({surface, isWord}: Token, metrics: LineMetrics): Cell[] {
   });
 }
 
-function isVisible({text}: Cell): boolean {
-  return !WHITESPACE_PATTERN.test(text) && !INVISIBLE_PATTERN.test(text);
+function isVisible({text, syllableIndex}: Cell): boolean {
+  return (
+    syllableIndex !== null ||
+    !(WHITESPACE_PATTERN.test(text) || INVISIBLE_PATTERN.test(text))
+  );
 }
 
 function splitPlainText(surface: string, cells: Cell[]): TokenBox[] {
