@@ -29,6 +29,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
       ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts'],
       testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
     },
   ],

@@ -49,7 +49,8 @@ export async function createBrowserDevice(
   }
 
   function persistFile(fileName: string): void {
-    if (files.has(fileName)) {
+    // The dictionary is copied again at each load; storing it would delay the user's writes.
+    if (files.has(fileName) && !fileName.startsWith('dictionary')) {
       set(fileName, files.get(fileName));
     } else {
       del(fileName);

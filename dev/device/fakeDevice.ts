@@ -79,8 +79,10 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
       deleteTemporaryFiles: async () => {},
     },
     // Only the sample pictures have lines, so no other picture yields invented text.
+    // They are reversed because a real recogniser promises no order.
     textRecognizer: {
-      recognise: async imageUri => findPicture(imageUri)?.lines ?? [],
+      recognise: async imageUri =>
+        [...(findPicture(imageUri)?.lines ?? [])].reverse(),
     },
     speech: {
       hasVoice: async pronunciation => device.voices.includes(pronunciation),
