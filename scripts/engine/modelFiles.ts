@@ -7,6 +7,7 @@ export type ModelFileName =
   | 'jyutping-weights'
   | 'mandarin-counts'
   | 'pinyin-weights'
+  | 'tag-weights'
   | 'traditional-weights'
   | 'transitions';
 

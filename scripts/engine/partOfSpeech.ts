@@ -50,8 +50,9 @@ export function createTagger(): Tagger {
   );
   const tagsByKey = invertLists([...rows].map(row => row.slice(1)));
   const tagsByJiebaTag = invertLists(Object.entries(JIEBA_TAGS));
-  return (key, entry, jiebaTag = '') =>
-    tagsByKey.get(key) ??
-    tagsByJiebaTag.get(jiebaTag) ??
-    inferTagFromSenses(entry);
+  return (key, entry, jiebaTag = '') => {
+    const tag = tagsByJiebaTag.get(jiebaTag) ?? inferTagFromSenses(entry);
+    // An unlisted character is more often part of a name than a word.
+    return tagsByKey.get(key) ?? ([...key].length === 1 ? `${tag}1` : tag);
+  };
 }

@@ -2,6 +2,7 @@ import type {Database} from 'sql.js';
 import {getCodePoint} from '../../src/text/engine/characterRanges';
 import {
   createCharacterMap,
+  createTransitionTable,
   type CharacterRow,
   type EngineTables,
 } from '../../src/text/engine/engineTables';
@@ -12,7 +13,7 @@ import {
   MODEL_KINDS,
   parseModel,
 } from '../../src/text/engine/lexiconFormat';
-import type {LexiconWord} from '../../src/text/engine/types';
+import type {LexiconWord, TransitionTable} from '../../src/text/engine/types';
 import type {FrequencyBand} from '../../src/text/types';
 import type {BuiltEntry} from '../dictionary/types';
 import {buildWords} from './buildWords';
@@ -77,13 +78,16 @@ function removeRedundantSpellings(
     Number(simplifiedOnlyKeys.has(key));
   for (const word of words) {
     if (word.entries.length === 1 && ![...word.key].some(isMerged)) {
-      word.entries = [{...word.entries[0], simplified: '', traditional: ''}];
+      word.entries = [{...word.entries[0], traditional: ''}];
     }
   }
 }
 
 /** Groups `words` into the records that lexiconFormat.ts describes, by id. */
-export function formatRecords(words: readonly LexiconWord[]): [number, string][] {
+export function formatRecords(
+  words: readonly LexiconWord[],
+  transitions: TransitionTable,
+): [number, string][] {
   const linesById = new Map<number, string[]>();
   for (const word of words) {
     const [first, second = ''] = word.key;
@@ -95,7 +99,7 @@ export function formatRecords(words: readonly LexiconWord[]): [number, string][]
     if (!linesById.has(recordId)) {
       characterLines[0] += second;
     }
-    addToGroup(linesById, recordId, formatWord(word));
+    addToGroup(linesById, recordId, formatWord(word, transitions));
   }
   return [...linesById]
     .sort((first, second) => first[0] - second[0])
@@ -112,6 +116,7 @@ export function writeEngineTables(
     transitionRows: [
       ...readModelFile('transitions', text => text.split(' ').map(Number)),
     ],
+    tagModel: readModelFile('tag-weights', String).get('tag') ?? '',
   };
   const words = buildWords(entries, createCharacterMap(tables.characterRows));
   applyTrainedModel(words);
@@ -126,7 +131,10 @@ export function writeEngineTables(
     'CREATE TABLE lexicon (id INTEGER PRIMARY KEY, record TEXT NOT NULL)',
   );
   const statement = connection.prepare('INSERT INTO lexicon VALUES (?, ?)');
-  for (const row of formatRecords(words)) {
+  for (const row of formatRecords(
+    words,
+    createTransitionTable(tables.transitionRows),
+  )) {
     statement.run(row);
   }
   statement.free();

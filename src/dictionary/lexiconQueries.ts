@@ -4,7 +4,8 @@ import {
   createTransitionTable,
   type EngineTables,
 } from '../text/engine/engineTables';
-import {createLexicon, type Lexicon} from '../text/engine/lexicon';
+import {createWordFinder, type Lexicon} from '../text/engine/lexicon';
+import {parseModel} from '../text/engine/lexiconFormat';
 
 const RECORD_SEPARATOR = '\x1e';
 
@@ -30,9 +31,13 @@ export async function openLexicon(database: SqlDatabase): Promise<Lexicon> {
     'SELECT json FROM engine_tables',
   );
   const tables: EngineTables = JSON.parse(json);
-  return createLexicon(
-    createCharacterMap(tables.characterRows),
-    createTransitionTable(tables.transitionRows),
-    recordIds => loadRecords(database, recordIds),
-  );
+  const transitions = createTransitionTable(tables.transitionRows);
+  return {
+    characterMap: createCharacterMap(tables.characterRows),
+    transitions,
+    tagModel: parseModel(tables.tagModel),
+    findWords: createWordFinder(transitions, recordIds =>
+      loadRecords(database, recordIds),
+    ),
+  };
 }

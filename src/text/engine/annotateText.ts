@@ -42,7 +42,12 @@ export async function annotateText(
         tokenList.addPlainText(span);
         return;
       }
-      const context = {text: normalized, segments, index};
+      const context = {
+        text: normalized,
+        segments,
+        index,
+        tagModel: lexicon.tagModel,
+      };
       const entry = selectEntry(context, sentence.variety, script);
       if (entry?.pinyin === ERHUA_PINYIN) {
         tokenList.addSuffix(span, segment.word, entry);

@@ -15,6 +15,7 @@ export type TransitionRow = [className: string, costs: number[]];
 export interface EngineTables {
   characterRows: CharacterRow[];
   transitionRows: TransitionRow[];
+  tagModel: string;
 }
 
 export function createCharacterMap(
@@ -32,6 +33,7 @@ export function createTransitionTable(
   rows: readonly TransitionRow[],
 ): TransitionTable {
   return {
+    classNames: rows.map(([className]) => className),
     classIndexes: new Map(rows.map(([className], index) => [className, index])),
     costs: rows.map(([, costs]) => costs),
   };

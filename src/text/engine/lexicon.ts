@@ -3,10 +3,11 @@ import {
   computeRecordId,
   LINE_SEPARATOR,
   parseWord,
-  parseWordKey,
+  parseKeySuffix,
 } from './lexiconFormat';
 import type {
   CharacterMap,
+  ContextModel,
   LexiconWord,
   Span,
   TransitionTable,
@@ -20,6 +21,8 @@ const MAX_CACHED_RECORD_COUNT = 16_000;
 export interface Lexicon {
   characterMap: CharacterMap;
   transitions: TransitionTable;
+  /** Predicts which part of speech fits a position in a sentence. */
+  tagModel: ContextModel;
   /** Returns the words that start at each offset of `span` in `key`. */
   findWords(key: string, span: Span): Promise<WordLattice>;
 }
@@ -28,7 +31,7 @@ export interface Lexicon {
 export type RecordLoader = (recordIds: number[]) => Promise<string[]>;
 
 interface StoredWord {
-  key: string;
+  keySuffix: string;
   line: string;
   word: LexiconWord | null;
 }
@@ -75,12 +78,10 @@ function listMissingRecords(
   return pairsById;
 }
 
-export function createLexicon(
-  characterMap: CharacterMap,
+export function createWordFinder(
   transitions: TransitionTable,
   loadRecords: RecordLoader,
-): Lexicon {
-  const {classIndexes} = transitions;
+): Lexicon['findWords'] {
   let currentCache: RecordCache = {nodes: new Map(), recordCount: 0};
 
   function storeRecord(
@@ -93,14 +94,22 @@ export function createLexicon(
       cache.recordCount++;
       cache.nodes.set(first, {
         followers: lines[0],
-        words: lines.slice(1).map(line => parseWord(line, classIndexes)),
+        words: lines
+          .slice(1)
+          .map(line =>
+            parseWord(String.fromCodePoint(first), line, transitions),
+          ),
         longerWords: new Map(),
       });
     } else if (second !== 0 && record !== '') {
       cache.recordCount++;
       cache.nodes.get(first)?.longerWords.set(
         second,
-        lines.map(line => ({key: parseWordKey(line), line, word: null})),
+        lines.map(line => ({
+          keySuffix: parseKeySuffix(line),
+          line,
+          word: null,
+        })),
       );
     }
   }
@@ -115,8 +124,14 @@ export function createLexicon(
     const node = nodes.get(first);
     let words = node?.words ?? [];
     node?.longerWords.get(second)?.forEach(storedWord => {
-      if (key.startsWith(storedWord.key, offset)) {
-        storedWord.word ??= parseWord(storedWord.line, classIndexes);
+      const suffixStart =
+        offset + countCodeUnits(first) + countCodeUnits(second);
+      if (key.startsWith(storedWord.keySuffix, suffixStart)) {
+        storedWord.word ??= parseWord(
+          String.fromCodePoint(first, second) + storedWord.keySuffix,
+          storedWord.line,
+          transitions,
+        );
         words = [...words, storedWord.word];
       }
     });
@@ -143,5 +158,5 @@ export function createLexicon(
     return lattice;
   }
 
-  return {characterMap, transitions, findWords};
+  return findWords;
 }

@@ -18,13 +18,15 @@ import type {
  */
 
 export const LINE_SEPARATOR = '\n';
-export const FIELD_SEPARATOR = '\t';
+const FIELD_SEPARATOR = '\t';
 export const MODEL_KINDS: readonly ModelKind[] = [
   'pinyin',
   'jyutping',
   'traditional',
 ];
 
+const CANTONESE_FLAG = 'c';
+const DEFAULT_FREQUENCY_BAND = 3;
 const CODE_POINT_COUNT = 0x110000;
 
 /** `secondCodePoint` is 0 for the record of one character. */
@@ -67,43 +69,45 @@ export function parseModel(text: string): ContextModel {
   return {labels: labels.split(','), weights: sections.map(parseWeights)};
 }
 
-function formatEntry(entry: LexiconEntry): string {
+function formatEntry(entry: LexiconEntry, key: string): string {
   const fields = [
     entry.id,
     entry.pinyin,
     entry.jyutping,
-    entry.simplified,
-    entry.traditional === entry.simplified ? '' : entry.traditional,
-    entry.isCantonese ? 'c' : '',
+    entry.isCantonese ? CANTONESE_FLAG : '',
+    entry.traditional,
+    entry.simplified === key ? '' : entry.simplified,
     entry.taiwanPinyin,
   ];
   return fields.join('|').replace(/\|+$/, '');
 }
 
-function parseEntry(text: string): LexiconEntry {
+function parseEntry(text: string, key: string): LexiconEntry {
   const fields = text.split('|');
-  const simplified = fields[3] ?? '';
   return {
     id: fields[0],
     pinyin: fields[1] || null,
     jyutping: fields[2] || null,
-    simplified,
-    traditional: fields[4] || simplified,
-    isCantonese: fields[5] === 'c',
+    isCantonese: fields[3] === CANTONESE_FLAG,
+    traditional: fields[4] ?? '',
+    simplified: fields[5] || key,
     taiwanPinyin: fields[6] || null,
   };
 }
 
+/** Leaves out the start of the key, which the record implies, and defaults. */
 export function formatWord(
-  word: Omit<LexiconWord, 'classIndex' | 'entryIds'>,
+  word: LexiconWord,
+  {classIndexes}: TransitionTable,
 ): string {
+  const {mandarin, cantonese} = word.costs;
   const fields = [
-    word.key,
-    word.costs.mandarin === Infinity ? '' : word.costs.mandarin,
-    word.costs.cantonese,
-    word.tag,
-    word.frequencyBand,
-    word.entries.map(formatEntry).join(';'),
+    [...word.key].slice(2).join(''),
+    word.entries.map(entry => formatEntry(entry, word.key)).join(';'),
+    classIndexes.get(word.tag) ?? 0,
+    mandarin === Infinity ? '' : mandarin,
+    cantonese === mandarin ? '' : cantonese,
+    word.frequencyBand === DEFAULT_FREQUENCY_BAND ? '' : word.frequencyBand,
     ...MODEL_KINDS.map(kind => word.models[kind]).map(
       model => model && formatModel(model),
     ),
@@ -112,42 +116,39 @@ export function formatWord(
 }
 
 export function findClassIndex(
-  classIndexes: TransitionTable['classIndexes'],
+  {classIndexes}: TransitionTable,
   key: string,
   tag: string,
 ): number {
   return classIndexes.get(key) ?? classIndexes.get(tag) ?? 0;
 }
 
-export function parseWordKey(line: string): string {
+/** Returns what follows the first two characters of the word's key. */
+export function parseKeySuffix(line: string): string {
   return line.slice(0, line.indexOf(FIELD_SEPARATOR));
 }
 
 export function parseWord(
+  key: string,
   line: string,
-  classIndexes: TransitionTable['classIndexes'],
+  transitions: TransitionTable,
 ): LexiconWord {
   const fields = line.split(FIELD_SEPARATOR);
-  const key = fields[0];
-  const tag = fields[3];
-  const entries = fields[5].split(';').map(parseEntry);
-  const models: LexiconWord['models'] = {};
-  fields.slice(6).forEach((modelText, index) => {
-    if (modelText !== '') {
-      models[MODEL_KINDS[index]] = parseModel(modelText);
-    }
-  });
+  const entries = fields[1].split(';').map(text => parseEntry(text, key));
+  const tag = transitions.classNames[Number(fields[2])];
+  const mandarin = Number(fields[3] || Infinity);
   return {
     key,
-    costs: {
-      mandarin: fields[1] === '' ? Infinity : Number(fields[1]),
-      cantonese: Number(fields[2]),
-    },
+    costs: {mandarin, cantonese: Number(fields[4] || mandarin)},
     tag,
-    classIndex: findClassIndex(classIndexes, key, tag),
-    frequencyBand: Number(fields[4]) as FrequencyBand,
+    classIndex: findClassIndex(transitions, key, tag),
+    frequencyBand: Number(fields[5] || DEFAULT_FREQUENCY_BAND) as FrequencyBand,
     entries,
     entryIds: entries.map(entry => entry.id),
-    models,
+    models: {
+      pinyin: fields[6] ? parseModel(fields[6]) : undefined,
+      jyutping: fields[7] ? parseModel(fields[7]) : undefined,
+      traditional: fields[8] ? parseModel(fields[8]) : undefined,
+    },
   };
 }

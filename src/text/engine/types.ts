@@ -19,8 +19,8 @@ export type CharacterMap = ReadonlyMap<number, CharacterForm>;
 /** The part of a dictionary entry that a token needs. */
 export interface LexiconEntry extends Reading {
   id: string;
-  /** Both spellings are empty when the key cannot stand for another word. */
   simplified: string;
+  /** Empty when the key cannot stand for any other spelling. */
   traditional: string;
   isCantonese: boolean;
 }
@@ -57,6 +57,7 @@ export type WordLattice = readonly (readonly LexiconWord[])[];
 /** The cost of one word class following another. */
 export interface TransitionTable {
   /** A class is a frequent word or a part of speech. Index 0 is any other. */
+  classNames: readonly string[];
   classIndexes: ReadonlyMap<string, number>;
   /** Indexed by the previous class and then the next class. */
   costs: readonly (readonly number[])[];

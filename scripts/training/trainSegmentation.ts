@@ -1,0 +1,142 @@
+import {
+  createTransitionTable,
+  type TransitionRow,
+} from '../../src/text/engine/engineTables';
+import {FALLBACK_TAGS} from '../../src/text/engine/fallbackWords';
+import {findClassIndex} from '../../src/text/engine/lexiconFormat';
+import {segmentSentence} from '../../src/text/engine/segmentSentence';
+import type {
+  LexiconWord,
+  Segment,
+  TransitionTable,
+  Variety,
+  WordLattice,
+} from '../../src/text/engine/types';
+import {addCount} from '../engine/counting';
+import {
+  convertCostToCount,
+  convertCountToCost,
+  COST_SCALE,
+  TOTAL_WORD_COUNT,
+} from '../engine/wordFrequencies';
+import {listLabels, type Sample} from './samples';
+
+/** This many of the most frequent words are each a class of their own. */
+const WORD_CLASS_COUNT = 80;
+/** Smaller corrections are not worth storing. */
+const MIN_COST_CHANGE = 5;
+const MIN_COUNT_DIFFERENCE = 5;
+/** Added to observed and expected counts, so that rare pairs cost nothing. */
+const TRANSITION_SMOOTHING = 5;
+const TRANSITION_WEIGHT = 0.9;
+
+export interface ConstrainedSample extends Sample {
+  allowedLattice: WordLattice;
+  /** True if the text was collected for its labelled word, which skews counts. */
+  isSelectedForLabel: boolean;
+}
+
+/** Returns the best split that agrees with the labels of `sample`. */
+export function segmentWithLabels(
+  sample: ConstrainedSample,
+  transitions: TransitionTable,
+): Segment[] {
+  return segmentSentence(
+    sample.text,
+    sample.sentence,
+    sample.allowedLattice,
+    transitions,
+  );
+}
+
+/** Gives each word a class and returns transitions that all cost nothing. */
+export function assignWordClasses(
+  words: readonly LexiconWord[],
+): TransitionRow[] {
+  const frequentWords = words
+    .toSorted((first, second) => first.costs.mandarin - second.costs.mandarin)
+    .slice(0, WORD_CLASS_COUNT);
+  const classNames = [
+    ...new Set([
+      ...FALLBACK_TAGS,
+      ...words.map(word => word.tag).sort(),
+      ...frequentWords.map(word => word.key),
+    ]),
+  ];
+  const rows = classNames.map((name): TransitionRow => [
+    name,
+    classNames.map(() => 0),
+  ]);
+  const transitions = createTransitionTable(rows);
+  for (const word of words) {
+    word.classIndex = findClassIndex(transitions, word.key, word.tag);
+  }
+  return rows;
+}
+
+/** Moves the cost of each word towards its frequency in `samples`. */
+export function correctWordCosts(
+  words: readonly LexiconWord[],
+  samples: readonly ConstrainedSample[],
+  variety: Variety,
+  transitions: TransitionTable,
+): void {
+  const counts = new Map<LexiconWord, number>();
+  let totalCount = 0;
+  for (const sample of samples) {
+    for (const segment of segmentWithLabels(sample, transitions)) {
+      const isSkewed =
+        sample.isSelectedForLabel && listLabels(sample, segment).length > 0;
+      if (segment.word.entries.length > 0 && !isSkewed) {
+        addCount(counts, segment.word);
+        totalCount++;
+      }
+    }
+  }
+  const scale = TOTAL_WORD_COUNT / totalCount;
+  for (const word of words) {
+    const observed = counts.get(word) ?? 0;
+    const expected = convertCostToCount(word.costs[variety]) / scale;
+    const estimate =
+      observed > expected
+        ? (observed + expected) / 2
+        : Math.sqrt((observed + 1) * expected);
+    const cost = convertCountToCost(estimate * scale);
+    if (
+      Math.abs(observed - expected) >= MIN_COUNT_DIFFERENCE &&
+      Math.abs(cost - word.costs[variety]) >= MIN_COST_CHANGE
+    ) {
+      word.costs[variety] = cost;
+    }
+  }
+}
+
+/** A transition costs the negative pointwise mutual information of its classes. */
+export function estimateTransitions(
+  samples: readonly ConstrainedSample[],
+  transitions: TransitionTable,
+): TransitionRow[] {
+  const pairCounts = transitions.costs.map(row => row.map(() => 0));
+  for (const sample of samples) {
+    const segments = segmentWithLabels(sample, transitions);
+    segments.slice(1).forEach(({word}, index) => {
+      pairCounts[segments[index].word.classIndex][word.classIndex]++;
+    });
+  }
+  const sumValues = (values: number[]): number =>
+    values.reduce((sum, value) => sum + value);
+  const rowCounts = pairCounts.map(sumValues);
+  const columnCounts = pairCounts.map((_, column) =>
+    sumValues(pairCounts.map(row => row[column])),
+  );
+  const totalCount = sumValues(rowCounts);
+  return [...transitions.classIndexes].map(([className, row]) => [
+    className,
+    pairCounts[row].map((observed, column) => {
+      const expected = (rowCounts[row] * columnCounts[column]) / totalCount;
+      const ratio =
+        (expected + TRANSITION_SMOOTHING) / (observed + TRANSITION_SMOOTHING);
+      return Math.round(TRANSITION_WEIGHT * COST_SCALE * Math.log(ratio));
+    }),
+  ]);
+}
