@@ -19,6 +19,9 @@ const ASSET_URLS: Record<string, URL> = {
   ),
 };
 
+/** A phone does not copy the whole database after a tap, so the copy waits for the paint. */
+const EXPORT_DELAY_MS = 60;
+
 async function readAsset(assetName: string): Promise<Uint8Array> {
   const response = await fetch(ASSET_URLS[assetName]);
   return new Uint8Array(await response.arrayBuffer());
@@ -62,7 +65,11 @@ export async function createBrowserDevice(
     files,
     readAsset,
     getUri,
-    ...(isPersistent && {onFileChange: persistFile, itemStorage: localStorage}),
+    ...(isPersistent && {
+      onFileChange: persistFile,
+      scheduleExport: exportFile => setTimeout(exportFile, EXPORT_DELAY_MS),
+      itemStorage: localStorage,
+    }),
   });
   device.services.getImageSize = getImageSize;
   if (isPersistent) {

@@ -11,6 +11,8 @@ export interface DiskOptions {
   /** Runs before each write, and throws to make it fail. */
   onBeforeWrite(): void;
   onFileChange?(fileName: string): void;
+  /** Decides when a changed database is copied to `files`. By default, at once. */
+  scheduleExport?(exportFile: () => void): void;
 }
 
 /** sql.js reopens the connection to export it, which resets its pragmas. */
@@ -27,6 +29,7 @@ export function createMemoryDisk(
 ): Pick<Services, 'fileStore' | 'openDatabase'> {
   const {sqlJs, files, readAsset, getUri, onBeforeWrite, onFileChange} =
     options;
+  const {scheduleExport = exportFile => exportFile()} = options;
 
   function readFile(fileName: string): Uint8Array {
     const bytes = files.get(fileName);
@@ -91,7 +94,7 @@ export function createMemoryDisk(
         async executeTransaction(statements) {
           onBeforeWrite();
           await database.executeTransaction(statements);
-          storeFile(fileName, exportDatabase(connection));
+          scheduleExport(() => storeFile(fileName, exportDatabase(connection)));
         },
       };
     },

@@ -62,7 +62,7 @@ async function runTapCycle(page, point, word, onStep) {
     () => expect(reading).toBeHidden(),
   ];
   for (const expectStep of steps) {
-    await page.mouse.click(point.x, point.y);
+    await page.mouse.click(point.x, point.y, {delay: 100});
     await expectStep();
     await onStep?.();
   }

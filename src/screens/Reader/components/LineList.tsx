@@ -18,6 +18,7 @@ import {computeLineMetrics} from '../domain/lineMetrics';
 import {findSpanIndex} from '../domain/offsets';
 import {LIST_BOTTOM_PADDING, useLineScrolling} from '../hooks/useLineScrolling';
 import {usePositionTracking} from '../hooks/usePositionTracking';
+import {useReaderOptions} from '../hooks/useReaderOptions';
 import {useReader, useReaderSession} from '../store/readerContext';
 import {createLineStyles} from '../styles/lineStyles';
 import {ReaderLine} from './ReaderLine';
@@ -29,7 +30,7 @@ interface LineListProps {
 }
 
 /** Points of off-screen text kept mounted on each side of the viewport. */
-const DRAW_DISTANCE = 200;
+const DRAW_DISTANCE = 150;
 const CONTENT_STYLE = {paddingBottom: LIST_BOTTOM_PADDING};
 
 function getLineKey(line: Line): string {
@@ -43,6 +44,7 @@ function LineListView({
   notation,
 }: LineListProps): ReactElement {
   const theme = useTheme();
+  const options = useReaderOptions();
   const {store} = useReaderSession();
   const tokens = useReader(state => state.annotatedText.tokens);
   const metrics = useMemo(
@@ -69,11 +71,12 @@ function LineListView({
       <ReaderLine
         line={item}
         lineIndex={index}
+        options={options}
         appearance={appearance}
         scrolling={scrolling}
       />
     ),
-    [appearance, scrolling],
+    [appearance, options, scrolling],
   );
 
   return (

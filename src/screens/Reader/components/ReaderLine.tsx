@@ -3,10 +3,9 @@ import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {computeAnnotationLayout} from '../domain/annotationLayout';
 import type {Line} from '../domain/lineBreaks';
-import {getAnnotation} from '../domain/wordState';
+import {getAnnotation, type ReaderOptions} from '../domain/wordState';
 import {useLineResize} from '../hooks/useLineResize';
 import type {LineScrolling} from '../hooks/useLineScrolling';
-import {useReaderOptions} from '../hooks/useReaderOptions';
 import {useReader} from '../store/readerContext';
 import type {LineAppearance} from '../styles/lineStyles';
 import {DefinitionLayer} from './DefinitionLayer';
@@ -18,6 +17,7 @@ import {Word} from './Word';
 interface ReaderLineProps {
   line: Line;
   lineIndex: number;
+  options: ReaderOptions;
   appearance: LineAppearance;
   scrolling: LineScrolling;
 }
@@ -26,10 +26,10 @@ interface ReaderLineProps {
 function ReaderLineView({
   line,
   lineIndex,
+  options,
   appearance,
   scrolling,
 }: ReaderLineProps): ReactElement {
-  const options = useReaderOptions();
   const words = useReader(
     useShallow(state => line.items.map(item => state.words[item.tokenIndex])),
   );

@@ -43,8 +43,10 @@ export function createWordActions(
   }
 
   function updateWord(tokenIndex: number, changes: WordState): void {
-    store.setState(state => {
-      state.words[tokenIndex] = {...state.words[tokenIndex], ...changes};
+    // An immer recipe would traverse and freeze the entries on every tap.
+    const {words} = store.getState();
+    store.setState({
+      words: {...words, [tokenIndex]: {...words[tokenIndex], ...changes}},
     });
   }
 

@@ -59,6 +59,7 @@ export function createLineStyles(
       height: metrics.textHeight,
       borderRadius: RADIUS.sm,
       backgroundColor: colors.highlightBackground,
+      pointerEvents: 'none',
     },
     cell: {...text, userSelect: 'none'},
     plainText: {
