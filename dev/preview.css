@@ -101,8 +101,8 @@ body {
     border-radius: 44px;
     box-shadow: 0 12px 48px #201a1740;
   }
-  body > div,
-  body > div > div {
+  #app,
+  [aria-modal] {
     overflow: hidden;
     border-radius: 44px;
   }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../../design-system/components/AppText';
 import {Icon} from '../../../design-system/components/Icon';
@@ -106,7 +106,9 @@ export function EmptyLibrary({
 }): ReactElement {
   const styles = useEmptyLibraryStyles();
   const isShortScreen = useIsShortScreen();
-  const isCompact = useSafeAreaFrame().height < MIN_ILLUSTRATED_HEIGHT;
+  const {fontScale} = useWindowDimensions();
+  const isCompact =
+    useSafeAreaFrame().height < MIN_ILLUSTRATED_HEIGHT * Math.max(1, fontScale);
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -117,7 +119,11 @@ export function EmptyLibrary({
     >
       <View style={styles.introduction}>
         {!isCompact && <Illustration />}
-        <AppText variant="title" style={styles.title}>
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           Paste or scan Chinese text to start
         </AppText>
         <AppText variant="detail" color="mutedText" style={styles.hint}>

@@ -6,6 +6,7 @@ import {AppText} from '../../../design-system/components/AppText';
 import {SegmentedControl} from '../../../design-system/components/SegmentedControl';
 import {useTheme} from '../../../design-system/themeContext';
 import {MAX_BAR_FONT_SCALE} from '../../../design-system/tokens';
+import {useIsShortScreen} from '../../../design-system/useIsShortScreen';
 import {MAX_FONT_SIZE, MIN_FONT_SIZE} from '../../../storage/settings';
 import {useSettings} from '../../../stores/runtimeContext';
 import {getNotationName} from '../../../text/readingFormat';
@@ -27,47 +28,51 @@ const LABEL_PROPS = {
 export function DisplayPanel(): ReactElement {
   const {colors} = useTheme();
   const {settings, updateSettings} = useSettings();
+  const isShortScreen = useIsShortScreen();
+  const rowStyle = [panelStyles.row, isShortScreen && panelStyles.halfRow];
   const hardWordLabel = `Always show ${getNotationName(useReaderOptions())} on harder words`;
   return (
     <>
-      <View style={panelStyles.row}>
-        <AppText {...LABEL_PROPS} style={panelStyles.rowLabel}>
-          Size
-        </AppText>
-        <AppText aria-hidden variant="detail" allowFontScaling={false}>
-          字
-        </AppText>
-        <Slider
-          accessibilityLabel="Text size"
-          minimumValue={MIN_FONT_SIZE}
-          maximumValue={MAX_FONT_SIZE}
-          step={1}
-          tapToSeek
-          value={settings.fontSize}
-          onValueChange={fontSize =>
-            updateSettings({fontSize: Math.round(fontSize)})
-          }
-          minimumTrackTintColor={colors.accentIcon}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.accentIcon}
-          style={panelStyles.slider}
-        />
-        <AppText
-          aria-hidden
-          allowFontScaling={false}
-          style={panelStyles.largeSample}
-        >
-          字
-        </AppText>
-        <AppText {...LABEL_PROPS} style={panelStyles.sizeValue}>
-          {settings.fontSize}
-        </AppText>
-      </View>
-      <View style={panelStyles.row}>
-        <AppText {...LABEL_PROPS} style={panelStyles.rowLabel}>
-          Page
-        </AppText>
-        <PageColourPicker />
+      <View style={isShortScreen && panelStyles.sideBySide}>
+        <View style={rowStyle}>
+          <AppText {...LABEL_PROPS} style={panelStyles.rowLabel}>
+            Size
+          </AppText>
+          <AppText aria-hidden variant="detail" allowFontScaling={false}>
+            字
+          </AppText>
+          <Slider
+            accessibilityLabel="Text size"
+            minimumValue={MIN_FONT_SIZE}
+            maximumValue={MAX_FONT_SIZE}
+            step={1}
+            tapToSeek
+            value={settings.fontSize}
+            onValueChange={fontSize =>
+              updateSettings({fontSize: Math.round(fontSize)})
+            }
+            minimumTrackTintColor={colors.accentIcon}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.accentIcon}
+            style={panelStyles.slider}
+          />
+          <AppText
+            aria-hidden
+            allowFontScaling={false}
+            style={panelStyles.largeSample}
+          >
+            字
+          </AppText>
+          <AppText {...LABEL_PROPS} style={panelStyles.sizeValue}>
+            {settings.fontSize}
+          </AppText>
+        </View>
+        <View style={rowStyle}>
+          <AppText {...LABEL_PROPS} style={panelStyles.rowLabel}>
+            Page
+          </AppText>
+          <PageColourPicker />
+        </View>
       </View>
       <AppText {...LABEL_PROPS} style={panelStyles.caption}>
         {hardWordLabel}

@@ -25,7 +25,7 @@ interface ReaderToolbarProps extends PanelState {
 
 const BADGE_CHARACTERS = {mandarin: '普', cantonese: '粵'};
 /** The panel scrolls rather than take more of the screen than this. */
-const MAX_PANEL_HEIGHT_RATIO = 0.36;
+const MAX_PANEL_HEIGHT_RATIO = 0.4;
 
 function ReadingProgress(): ReactElement {
   const styles = useToolbarStyles();

@@ -8,6 +8,8 @@ export const panelStyles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: 48,
   },
+  sideBySide: {flexDirection: 'row', gap: SPACING.xl},
+  halfRow: {flexGrow: 1},
   rowLabel: {minWidth: 48},
   slider: {flex: 1, height: SIZE.touchTarget},
   largeSample: {fontSize: 22, lineHeight: 30},
