@@ -24,6 +24,7 @@ import {
 import {readTrainingSets} from './training/trainingData';
 import {
   correctWordCosts,
+  countWords,
   estimateTransitions,
 } from './training/trainSegmentation';
 import {trainTagModel} from './training/trainTagModel';
@@ -35,16 +36,22 @@ function trainSegmentation({
   words,
   initialTransitions,
   samples,
+  headwords,
 }: TrainingState): TransitionTable {
   const initialCosts = words.map(word => ({...word.costs}));
-  const labelledMandarin = [...samples.udSimplified, ...samples.ownMandarin];
-  const mandarin = [...samples.cpp, ...samples.aishell, ...labelledMandarin];
+  const checkedMandarin = [
+    ...samples.udSimplified,
+    ...samples.ownMandarin,
+    ...samples.ownWords,
+  ];
+  const mandarin = [...samples.cpp, ...samples.aishell, ...checkedMandarin];
   const cantonese = [...samples.hkcancorWords, ...samples.ownCantonese];
 
   correctWordCosts(words, mandarin, 'mandarin', initialTransitions);
   correctWordCosts(words, cantonese, 'cantonese', initialTransitions);
   const rows = correctSplitErrors(
-    [...labelledMandarin, ...cantonese],
+    [...checkedMandarin, ...cantonese],
+    headwords,
     estimateTransitions(mandarin, initialTransitions),
   );
 
@@ -62,7 +69,12 @@ function trainSegmentation({
         String(Math.ceil(Number(convertCostToCount(cost).toPrecision(2)))),
     );
   }
-  return createTransitionTable(rows);
+  const transitions = createTransitionTable(rows);
+  const everydayCounts = [...countWords(samples.ownMandarin, transitions)]
+    .filter(([, count]) => count > 1)
+    .map(([{key}, count]) => [key, count] as const);
+  writeModelFile('everyday-counts', everydayCounts, String);
+  return transitions;
 }
 
 function trainReadings(

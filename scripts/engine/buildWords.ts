@@ -1,4 +1,6 @@
+import {sortBy} from 'lodash';
 import {countHanCharacters} from '../../src/text/engine/characterRanges';
+import {detectScript} from '../../src/text/engine/detectScript';
 import {UNKNOWN_HAN_WORD} from '../../src/text/engine/fallbackWords';
 import {normalizeWithoutWhitespace} from '../../src/text/engine/normalizeText';
 import type {
@@ -20,6 +22,10 @@ const MIN_CANTONESE_COUNTS: Partial<Record<BuiltEntry['origin'], number>> = {
   glossary: 3000,
   'cc-canto': 20,
 };
+const COMPOUND_KEY = /^\p{Script=Han}{2,5}$/u;
+const MIN_COMPOUND_COUNT = 10;
+/** Makes up for the cheap transitions that a compound's parts get. */
+const COMPOUND_COUNT_FACTOR = 3;
 
 interface IndexedEntry {
   source: BuiltEntry;
@@ -28,15 +34,12 @@ interface IndexedEntry {
 
 /** Orders the entries of `key`: standard before Cantonese, each best first. */
 function sortEntries(key: string, entries: IndexedEntry[]): IndexedEntry[] {
-  const compareBy =
-    (getValue: (source: BuiltEntry) => number | boolean) =>
-    (first: IndexedEntry, second: IndexedEntry): number =>
-      Number(getValue(first.source)) - Number(getValue(second.source));
-  return entries
-    .sort(compareBy(source => source.rank))
-    .sort(compareBy(source => source.simplified !== key))
-    .sort(compareBy(source => source.origin === 'character'))
-    .sort(compareBy(source => source.variety === 'cantonese'));
+  return sortBy(entries, [
+    ({source}) => source.variety === 'cantonese',
+    ({source}) => source.origin === 'character',
+    ({source}) => source.simplified !== key,
+    ({source}) => source.rank,
+  ]);
 }
 
 /** Indexes each entry under the keys of both of its spellings. */
@@ -56,7 +59,11 @@ function groupEntriesByKey(
     );
     const entry: LexiconEntry = {
       id: String(source.id),
-      simplified: simplified.spelling,
+      // A stray 於 in simplified text is 于, not the surname that keeps its form.
+      simplified:
+        detectScript(source.simplified, characterMap) === 'traditional'
+          ? simplified.key
+          : simplified.spelling,
       traditional: traditional.spelling,
       pinyin: source.pinyin,
       taiwanPinyin: source.taiwanPinyin,
@@ -79,26 +86,57 @@ export function buildWords(
 ): LexiconWord[] {
   const jiebaWords = loadJiebaWords();
   const findTag = createTagger();
-  return [...groupEntriesByKey(sources, characterMap)].map(([key, group]) => {
-    const [{source: bestSource}] = sortEntries(key, group);
-    const jiebaWord = jiebaWords.get(bestSource.simplified);
-    const count = jiebaWord?.count ?? DEFAULT_COUNT;
-    const cantoneseCount = Math.max(
-      count,
-      ...group.map(({source}) => MIN_CANTONESE_COUNTS[source.origin] ?? 0),
-    );
-    const isCantoneseOnly =
-      bestSource.variety === 'cantonese' && [...key].length > 1;
-    return {
-      ...UNKNOWN_HAN_WORD,
-      key,
-      costs: {
-        mandarin: isCantoneseOnly ? Infinity : convertCountToCost(count),
-        cantonese: convertCountToCost(cantoneseCount),
-      },
-      tag: findTag(key, bestSource, jiebaWord?.tag),
-      entries: group.map(({entry}) => entry),
-      models: {},
-    };
-  });
+  return [...groupEntriesByKey(sources, characterMap)].map(
+    ([key, unsortedGroup]) => {
+      const group = sortEntries(key, unsortedGroup);
+      const bestSource = group[0].source;
+      const jiebaWord = jiebaWords.get(bestSource.simplified);
+      const count = jiebaWord?.count ?? DEFAULT_COUNT;
+      const cantoneseCount = Math.max(
+        count,
+        ...group.map(({source}) => MIN_CANTONESE_COUNTS[source.origin] ?? 0),
+      );
+      const isCantoneseOnly =
+        bestSource.variety === 'cantonese' && [...key].length > 1;
+      return {
+        ...UNKNOWN_HAN_WORD,
+        key,
+        costs: {
+          mandarin: isCantoneseOnly ? Infinity : convertCountToCost(count),
+          cantonese: convertCountToCost(cantoneseCount),
+        },
+        tag: findTag(key, bestSource, jiebaWord?.tag),
+        entries: group.map(({entry}) => entry),
+        models: {},
+      };
+    },
+  );
+}
+
+/**
+ * Builds the compounds: jieba's words that the dictionary lacks, such as
+ * 公安部门. They have no entries and only show where a word ends.
+ */
+export function buildCompounds(
+  words: readonly LexiconWord[],
+  characterMap: CharacterMap,
+): LexiconWord[] {
+  const keys = new Set(words.map(word => word.key));
+  return [...loadJiebaWords()]
+    .filter(
+      ([key, {count}]) =>
+        count >= MIN_COMPOUND_COUNT &&
+        !keys.has(key) &&
+        COMPOUND_KEY.test(key) &&
+        normalizeWithoutWhitespace(key, characterMap).key === key,
+    )
+    .map(([key, {count}]) => {
+      const cost = convertCountToCost(count * COMPOUND_COUNT_FACTOR);
+      return {
+        ...UNKNOWN_HAN_WORD,
+        key,
+        costs: {mandarin: cost, cantonese: cost},
+        tag: 'noun',
+      };
+    });
 }

@@ -9,6 +9,8 @@ import {listEncodingVariants} from './encodingVariants';
 const MIN_CONVERSION_SHARE = 0.2;
 /** 万 is still a sign of simplified text, though one traditional name has it. */
 const MAX_OTHER_SCRIPT_SHARE = 0.03;
+/** 於 is a sign of traditional text, though a few names keep it; 著 is not. */
+const MAX_UNCONVERTED_SHARE = 0.15;
 
 interface CharacterUsage {
   simplifiedCounts: Map<string, number>;
@@ -91,7 +93,7 @@ export function buildCharacterRows(
     const simplifiedCount = countSimplified(spelling);
     const traditionalCount = countTraditional(spelling);
     if (key !== spelling) {
-      return simplifiedCount <= traditionalCount * MAX_OTHER_SCRIPT_SHARE
+      return simplifiedCount <= traditionalCount * MAX_UNCONVERTED_SHARE
         ? 'traditional'
         : null;
     }

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {once} from 'lodash';
 
 export interface JiebaWord {
   count: number;
@@ -6,7 +7,7 @@ export interface JiebaWord {
 }
 
 /** Returns jieba's word list by simplified spelling. */
-export function loadJiebaWords(): Map<string, JiebaWord> {
+export const loadJiebaWords = once((): ReadonlyMap<string, JiebaWord> => {
   const text = readFileSync(require.resolve('@node-rs/jieba/dict.txt'), 'utf8');
   const words = new Map<string, JiebaWord>();
   for (const [, spelling, count, tag] of text.matchAll(
@@ -15,4 +16,4 @@ export function loadJiebaWords(): Map<string, JiebaWord> {
     words.set(spelling, {count: Number(count), tag});
   }
   return words;
-}
+});

@@ -4,6 +4,7 @@ import {join} from 'node:path';
 /** The outputs of `npm run train`, each a two-column TSV file in data/model/. */
 export type ModelFileName =
   | 'cantonese-counts'
+  | 'everyday-counts'
   | 'jyutping-weights'
   | 'mandarin-counts'
   | 'pinyin-weights'

@@ -14,16 +14,13 @@ import {
   parseModel,
 } from '../../src/text/engine/lexiconFormat';
 import type {LexiconWord, TransitionTable} from '../../src/text/engine/types';
-import type {FrequencyBand} from '../../src/text/types';
 import type {BuiltEntry} from '../dictionary/types';
-import {buildWords} from './buildWords';
+import {buildCompounds, buildWords} from './buildWords';
 import {buildCharacterRows} from './characterRows';
 import {addToGroup} from './counting';
+import {assignFrequencyBands} from './frequencyBands';
 import {readModelFile} from './modelFiles';
 import {convertCountToCost} from './wordFrequencies';
-
-/** The frequency rank at which each band but the last ends. */
-const BAND_END_RANKS = [500, 2000, 5000];
 
 function applyTrainedModel(words: readonly LexiconWord[]): void {
   for (const variety of ['mandarin', 'cantonese'] as const) {
@@ -41,22 +38,6 @@ function applyTrainedModel(words: readonly LexiconWord[]): void {
       models[kind] = modelsByKey.get(key);
     }
   }
-}
-
-/** A Cantonese word is as frequent as it is in Cantonese text. */
-function assignFrequencyBands(words: readonly LexiconWord[]): void {
-  words
-    .map(word => ({
-      word,
-      cost: word.entries.some(entry => entry.isCantonese)
-        ? Math.min(word.costs.mandarin, word.costs.cantonese)
-        : word.costs.mandarin,
-    }))
-    .sort((first, second) => first.cost - second.cost)
-    .forEach(({word}, rank) => {
-      word.frequencyBand = BAND_END_RANKS.filter(endRank => rank >= endRank)
-        .length as FrequencyBand;
-    });
 }
 
 /** Saves space: a spelling matters only where a key has several. */
@@ -118,7 +99,8 @@ export function writeEngineTables(
     ],
     tagModel: readModelFile('tag-weights', String).get('tag') ?? '',
   };
-  const words = buildWords(entries, createCharacterMap(tables.characterRows));
+  const characterMap = createCharacterMap(tables.characterRows);
+  const words = buildWords(entries, characterMap);
   applyTrainedModel(words);
   assignFrequencyBands(words);
   removeRedundantSpellings(words, tables.characterRows);
@@ -132,7 +114,7 @@ export function writeEngineTables(
   );
   const statement = connection.prepare('INSERT INTO lexicon VALUES (?, ?)');
   for (const row of formatRecords(
-    words,
+    [...words, ...buildCompounds(words, characterMap)],
     createTransitionTable(tables.transitionRows),
   )) {
     statement.run(row);

@@ -1,66 +1,140 @@
 import type {
+  LexiconEntry,
   LexiconWord,
   Segment,
   WordLattice,
 } from '../../src/text/engine/types';
+import {addCount} from '../engine/counting';
 import {agreesWithLabels, type Sample} from './samples';
-import {isCrossing, isOverlapping, type SyllableComparison} from './scoring';
+import {
+  isCrossing,
+  isEqualOrNeutral,
+  isEqualSpan,
+  isEqualSyllable,
+  isOverlapping,
+  type SyllableComparison,
+} from './scoring';
 
-/**
- * The corpora split more finely than a dictionary does (博物|馆), and a reader is
- * better served by the whole word. A match is a coincidence, though, when it
- * takes one of these grammatical words from its neighbour (中|的, 到|了).
- */
-const PARTICLE = /^[的了地得着在是和与都也将会把被]$/;
+/** How the labels of a set rule words out. */
+export interface SplitRules {
+  /** A word is wrong unless one of its readings agrees with the labels. */
+  isEqual: SyllableComparison;
+  /** True if `word` is acceptable where the gold data has several words. */
+  mayJoinGoldWords: (word: LexiconWord) => boolean;
+}
 
-export const isEqualWithoutTone: SyllableComparison = (actual, expected) =>
-  actual.slice(0, -1) === expected.slice(0, -1);
+type GoldRelation = 'equal' | 'crossing' | 'joining' | 'inside';
 
-function agreesWithGoldWords(sample: Sample, segment: Segment): boolean {
+function compareWithGoldWords(sample: Sample, segment: Segment): GoldRelation {
   const goldWords = sample.goldWords.filter(gold =>
     isOverlapping(gold, segment),
   );
-  const takesParticle =
-    goldWords.length > 1 &&
-    segment.word.key.length === 2 &&
-    goldWords.some(({start, end}) =>
-      PARTICLE.test(sample.text.key.slice(start, end)),
-    );
-  return !takesParticle && !goldWords.some(gold => isCrossing(gold, segment));
+  if (goldWords.some(gold => isCrossing(gold, segment))) {
+    return 'crossing';
+  }
+  if (goldWords.length > 1) {
+    return 'joining';
+  }
+  return goldWords.some(gold => isEqualSpan(gold, segment))
+    ? 'equal'
+    : 'inside';
+}
+
+function createSegment(word: LexiconWord, start: number): Segment {
+  return {start, end: start + word.key.length, word};
+}
+
+/**
+ * Returns the words that `samples` mostly keep whole. Where they split one
+ * (三 个 人), the match is a coincidence. A word that they mostly split (博物 馆)
+ * only shows their convention, and a reader is better served by the whole word.
+ */
+export function findUsuallyWholeWords(
+  samples: readonly Sample[],
+): Set<LexiconWord> {
+  const balances = new Map<LexiconWord, number>();
+  for (const sample of samples) {
+    sample.lattice.forEach((words, start) => {
+      for (const word of words) {
+        const relation = compareWithGoldWords(
+          sample,
+          createSegment(word, start),
+        );
+        addCount(
+          balances,
+          word,
+          Number(relation === 'equal') - Number(relation === 'joining'),
+        );
+      }
+    });
+  }
+  return new Set(
+    [...balances].filter(([, balance]) => balance > 0).map(([word]) => word),
+  );
 }
 
 /** Removes from the lattice of `sample` the words that its labels rule out. */
 export function findAllowedWords(
   sample: Sample,
-  isEqual: SyllableComparison,
+  rules: SplitRules,
 ): WordLattice {
-  const readingField =
-    sample.sentence.variety === 'mandarin' ? 'pinyin' : 'jyutping';
-  function isAllowed(word: LexiconWord, start: number): boolean {
-    const segment = {start, end: start + word.key.length, word};
+  const {variety} = sample.sentence;
+  const isReadAs = (
+    entry: LexiconEntry,
+    segment: Segment,
+    isEqual: SyllableComparison,
+  ): boolean =>
+    agreesWithLabels(
+      sample,
+      segment,
+      variety === 'mandarin' ? entry.pinyin : entry.jyutping,
+      isEqual,
+    );
+
+  function isLongerWordAllowed(segment: Segment): boolean {
+    const {word} = segment;
+    const relation = compareWithGoldWords(sample, segment);
     return (
-      [...word.key].length === 1 ||
-      (agreesWithGoldWords(sample, segment) &&
-        word.entries.some(entry =>
-          agreesWithLabels(sample, segment, entry[readingField], isEqual),
-        ))
+      word.costs[variety] !== Infinity &&
+      relation !== 'crossing' &&
+      (relation !== 'joining' || rules.mayJoinGoldWords(word)) &&
+      word.entries.some(entry => isReadAs(entry, segment, rules.isEqual))
     );
   }
-  const lattice = sample.lattice.map((words, start) =>
-    words.filter(word => isAllowed(word, start)),
-  );
-  for (const {start, end} of sample.goldWords) {
-    const goldWord = lattice[start].find(
-      ({key, costs}) =>
-        key.length === end - start &&
-        key.length > 1 &&
-        costs[sample.sentence.variety] !== Infinity,
+
+  /** 的 labelled di4 after 目 shows that the word is 目的. */
+  function isCharacterAllowed(segment: Segment): boolean {
+    return (
+      isReadAs(segment.word.entries[0], segment, isEqualOrNeutral) ||
+      ![segment.start - 1, segment.start].some(start =>
+        sample.lattice[start]?.some(
+          word =>
+            word.key.length === 2 &&
+            word !== segment.word &&
+            word.costs[variety] !== Infinity &&
+            isReadAs(
+              word.entries[0],
+              createSegment(word, start),
+              isEqualSyllable,
+            ),
+        ),
+      )
     );
-    if (goldWord) {
-      lattice[start] = lattice[start].filter(
-        ({key}) => key.length >= goldWord.key.length,
+  }
+
+  return sample.lattice.map((words, start) => {
+    const segments = words
+      .map(word => createSegment(word, start))
+      .filter(segment =>
+        [...segment.word.key].length === 1
+          ? isCharacterAllowed(segment)
+          : isLongerWordAllowed(segment),
       );
-    }
-  }
-  return lattice;
+    const goldSegment = segments.find(
+      segment => compareWithGoldWords(sample, segment) === 'equal',
+    );
+    return segments
+      .filter(({end}) => end >= (goldSegment?.end ?? 0))
+      .map(({word}) => word);
+  });
 }

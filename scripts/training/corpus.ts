@@ -29,8 +29,21 @@ export function readCorpus(directory: string, name: string): LabelledText[] {
     .map(line => JSON.parse(line));
 }
 
-/** Parses a line such as `你得[dei3]走了。`. */
+function parseWords(line: string): LabelledText {
+  const words: LabelledText['words'] = [];
+  let text = '';
+  for (const word of line.split(' ')) {
+    words.push([text.length, text.length + word.length]);
+    text += word;
+  }
+  return {text, words};
+}
+
+/** Parses a line with readings, `你得[dei3]走了`, or with words, `他 的 话`. */
 export function parseSentence(line: string): LabelledText {
+  if (line.includes(' ')) {
+    return parseWords(line);
+  }
   const readings: Label[] = [];
   let text = '';
   for (const [, character, expected] of line.matchAll(/(.)(?:\[(.+?)\])?/gu)) {
@@ -49,7 +62,7 @@ function isHeldOut({text}: LabelledText): boolean {
 
 /** Reads the files of data/training/ whose names start with `prefix`. */
 export function readSentences(
-  prefix: 'mandarin' | 'cantonese' | 'traditional',
+  prefix: 'mandarin' | 'cantonese' | 'traditional' | 'words',
 ): {training: LabelledText[]; heldOut: LabelledText[]} {
   const sentences = readdirSync(SENTENCE_DIRECTORY)
     .filter(fileName => fileName.startsWith(prefix))

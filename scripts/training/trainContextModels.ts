@@ -12,7 +12,7 @@ import {segmentWithLabels, type ConstrainedSample} from './trainSegmentation';
 const FIT_OPTIONS: FitOptions = {
   epochCount: 15,
   learningRate: 0.2,
-  l1Penalty: 0.08,
+  l1Penalty: 0.09,
   l2Penalty: 0.2,
 };
 

@@ -1,3 +1,4 @@
+import {sum, unzip} from 'lodash';
 import {
   createTransitionTable,
   type TransitionRow,
@@ -28,7 +29,7 @@ const MIN_COST_CHANGE = 5;
 const MIN_COUNT_DIFFERENCE = 5;
 /** Added to observed and expected counts, so that rare pairs cost nothing. */
 const TRANSITION_SMOOTHING = 5;
-const TRANSITION_WEIGHT = 0.9;
+const TRANSITION_WEIGHT = 0.7;
 
 export interface ConstrainedSample extends Sample {
   allowedLattice: WordLattice;
@@ -74,6 +75,23 @@ export function assignWordClasses(
   return rows;
 }
 
+export function countWords(
+  samples: readonly ConstrainedSample[],
+  transitions: TransitionTable,
+): Map<LexiconWord, number> {
+  const counts = new Map<LexiconWord, number>();
+  for (const sample of samples) {
+    for (const segment of segmentWithLabels(sample, transitions)) {
+      const isSkewed =
+        sample.isSelectedForLabel && listLabels(sample, segment).length > 0;
+      if (segment.word.entries.length > 0 && !isSkewed) {
+        addCount(counts, segment.word);
+      }
+    }
+  }
+  return counts;
+}
+
 /** Moves the cost of each word towards its frequency in `samples`. */
 export function correctWordCosts(
   words: readonly LexiconWord[],
@@ -81,19 +99,8 @@ export function correctWordCosts(
   variety: Variety,
   transitions: TransitionTable,
 ): void {
-  const counts = new Map<LexiconWord, number>();
-  let totalCount = 0;
-  for (const sample of samples) {
-    for (const segment of segmentWithLabels(sample, transitions)) {
-      const isSkewed =
-        sample.isSelectedForLabel && listLabels(sample, segment).length > 0;
-      if (segment.word.entries.length > 0 && !isSkewed) {
-        addCount(counts, segment.word);
-        totalCount++;
-      }
-    }
-  }
-  const scale = TOTAL_WORD_COUNT / totalCount;
+  const counts = countWords(samples, transitions);
+  const scale = TOTAL_WORD_COUNT / sum([...counts.values()]);
   for (const word of words) {
     const observed = counts.get(word) ?? 0;
     const expected = convertCostToCount(word.costs[variety]) / scale;
@@ -123,13 +130,9 @@ export function estimateTransitions(
       pairCounts[segments[index].word.classIndex][word.classIndex]++;
     });
   }
-  const sumValues = (values: number[]): number =>
-    values.reduce((sum, value) => sum + value);
-  const rowCounts = pairCounts.map(sumValues);
-  const columnCounts = pairCounts.map((_, column) =>
-    sumValues(pairCounts.map(row => row[column])),
-  );
-  const totalCount = sumValues(rowCounts);
+  const rowCounts = pairCounts.map(sum);
+  const columnCounts = unzip(pairCounts).map(sum);
+  const totalCount = sum(rowCounts);
   return [...transitions.classIndexes].map(([className, row]) => [
     className,
     pairCounts[row].map((observed, column) => {

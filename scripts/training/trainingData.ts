@@ -29,6 +29,7 @@ export type TrainingSetName =
   | 'hkcancorWords'
   | 'ownMandarin'
   | 'ownCantonese'
+  | 'ownWords'
   | 'ownTraditional';
 
 function filterLabels(
@@ -97,6 +98,7 @@ export function readTrainingSets(
     hkcancorWords,
     ownMandarin,
     ownCantonese: readSentences('cantonese').training,
+    ownWords: readSentences('words').training,
     ownTraditional: readSentences('traditional').training,
   };
 }

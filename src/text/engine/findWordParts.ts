@@ -18,7 +18,7 @@ function listParts(key: string, lattice: WordLattice): Segment[] {
     for (const word of lattice[start]) {
       if (word.key === character) {
         characterWord = word;
-      } else if (word.key !== key) {
+      } else if (word.key !== key && word.entries.length > 0) {
         shorterWords.push({start, end: start + word.key.length, word});
       }
     }

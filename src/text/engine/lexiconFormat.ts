@@ -134,7 +134,10 @@ export function parseWord(
   transitions: TransitionTable,
 ): LexiconWord {
   const fields = line.split(FIELD_SEPARATOR);
-  const entries = fields[1].split(';').map(text => parseEntry(text, key));
+  const entries =
+    fields[1] === ''
+      ? []
+      : fields[1].split(';').map(text => parseEntry(text, key));
   const tag = transitions.classNames[Number(fields[2])];
   const mandarin = Number(fields[3] || Infinity);
   return {

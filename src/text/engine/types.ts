@@ -45,7 +45,10 @@ export interface LexiconWord {
   /** Row and column in `TransitionTable.costs`. */
   classIndex: number;
   frequencyBand: FrequencyBand;
-  /** Standard entries and then Cantonese ones, each with the best first. */
+  /**
+   * Standard entries and then Cantonese ones, each with the best first. Empty
+   * for a compound, which guides segmentation but never becomes a token.
+   */
   entries: readonly LexiconEntry[];
   entryIds: readonly string[];
   models: Partial<Record<ModelKind, ContextModel>>;
