@@ -1,11 +1,11 @@
 import type {Settings} from '../../src/storage/settings';
-import type {PassageDraft, ReadingPosition} from '../../src/storage/types';
+import type {PassageFields, ReadingPosition} from '../../src/storage/types';
 import type {Layer} from '../../src/text/layers';
 import type {FakeDevice} from '../device/fakeDevice';
 import type {SamplePictureName} from '../pictures/samplePictures';
 
 export interface SeedPassage extends Partial<
-  Pick<PassageDraft, 'source' | 'pronunciation'>
+  Pick<PassageFields, 'source' | 'pronunciation'>
 > {
   title: string;
   text: string;

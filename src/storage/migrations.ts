@@ -50,6 +50,11 @@ export const MIGRATIONS: string[][] = [
       version TEXT NOT NULL,
       search_key TEXT NOT NULL
     )`,
+    `CREATE TABLE editor_draft (
+      passage_id TEXT UNIQUE REFERENCES passage ON DELETE CASCADE,
+      title TEXT NOT NULL,
+      text TEXT NOT NULL
+    )`,
   ],
 ];
 

@@ -147,7 +147,11 @@ export function createPassageRepository(
     purgeDeletedPassages: () =>
       executeStatement('DELETE FROM passage WHERE is_deleted = 1'),
 
-    purgeAllPassages: () => executeStatement('DELETE FROM passage'),
+    purgeAllPassages: () =>
+      database.executeTransaction([
+        {sql: 'DELETE FROM passage'},
+        {sql: 'DELETE FROM editor_draft'},
+      ]),
 
     async listImageFileNames() {
       const rows = await database.queryRows<{fileName: string}>(

@@ -3,7 +3,7 @@ import type {AnnotatedText, Pronunciation} from '../text/types';
 
 export type PassageSource = 'paste' | 'typed' | 'camera' | 'photo';
 
-export interface PassageDraft {
+export interface PassageFields {
   title: string;
   text: string;
   source: PassageSource;
@@ -19,7 +19,7 @@ export interface ReadingPosition {
   progress: number;
 }
 
-export interface Passage extends PassageDraft, ReadingPosition {
+export interface Passage extends PassageFields, ReadingPosition {
   id: string;
   createdAt: number;
   openedAt: number;
@@ -68,7 +68,7 @@ export interface SearchKeyEncoder {
 
 export interface PassageRepository {
   /** Returns the id of the new passage. */
-  createPassage(draft: PassageDraft): Promise<string>;
+  createPassage(draft: PassageFields): Promise<string>;
   getPassage(passageId: string): Promise<Passage | null>;
   /** Newest first. An empty `searchKey` matches every passage. */
   listSummaries(searchKey: string, rowLimit: number): Promise<PassageSummary[]>;

@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand';
 import {immer} from 'zustand/middleware/immer';
 import type {ImageFiles} from '../storage/imageFiles';
-import type {PassageDraft, PassageSummary} from '../storage/types';
+import type {PassageFields, PassageSummary} from '../storage/types';
 import {createDefaultTitle} from '../text/passageText';
 import {type SearchDependencies, searchPassages} from './librarySearch';
 import type {SettingsStore} from './settingsStore';
@@ -9,8 +9,8 @@ import type {SnackbarStore} from './snackbarStore';
 
 const PAGE_SIZE = 40;
 
-export type NewPassage = Pick<PassageDraft, 'text' | 'source'> &
-  Partial<Pick<PassageDraft, 'title' | 'imageFileName'>>;
+export type NewPassage = Pick<PassageFields, 'text' | 'source'> &
+  Partial<Pick<PassageFields, 'title' | 'imageFileName'>>;
 
 export interface LibraryState {
   summaries: PassageSummary[];

@@ -2,6 +2,10 @@ import {installDictionary} from '../dictionary/installDictionary';
 import type {Dictionary} from '../dictionary/types';
 import type {Services} from '../services/types';
 import {createAnnotationRepository} from '../storage/annotationRepository';
+import {
+  createDraftRepository,
+  type DraftRepository,
+} from '../storage/draftRepository';
 import {createImageFiles, type ImageFiles} from '../storage/imageFiles';
 import {openPassageDatabase} from '../storage/passageDatabase';
 import {createPassageRepository} from '../storage/passageRepository';
@@ -20,6 +24,7 @@ export interface Runtime {
   services: Services;
   passages: PassageRepository;
   annotations: AnnotationRepository;
+  drafts: DraftRepository;
   tokenCache: TokenCache;
   imageFiles: ImageFiles;
   /** Opens the dictionary once. After a failure, the next call tries again. */
@@ -61,6 +66,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     services,
     passages,
     annotations: createAnnotationRepository(database),
+    drafts: createDraftRepository(database),
     tokenCache: createTokenCache(database),
     imageFiles,
     loadDictionary: createDictionaryLoader(services),

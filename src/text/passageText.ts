@@ -31,7 +31,7 @@ export function truncateText(text: string, maxLength: number): string {
  * Removes what does not survive a round trip through SQLite: NUL ends a
  * string, a byte order mark is dropped, and a lone surrogate has no UTF-8 form.
  */
-function sanitizeText(text: string): string {
+export function sanitizeText(text: string): string {
   return text
     .replace(/[\0\ufeff]+/g, '')
     .replace(SURROGATE_PATTERN, match =>

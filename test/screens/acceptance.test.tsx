@@ -10,6 +10,7 @@ import {
   pressButtons,
   pressControl,
   queryButton,
+  runAccessibilityAction,
 } from '../support/testApp';
 import {listFileNames} from '../support/testDevice';
 

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {
   advanceTime,
   enterText,
+  forceQuitAndRelaunch,
   launchAndPaste,
   launchApp,
   pressButtons,
@@ -108,4 +109,21 @@ test('a new title shows in the Reader', async () => {
   await pressButtons('Save');
 
   expect(screen.getByRole('heading', {name: '爱好'})).toBeVisible();
+});
+
+describe('after a force-quit', () => {
+  test.each([
+    ['unsaved text is restored', [], '草稿'],
+    ['saved text is not restored', ['Save'], ''],
+    ['discarded text is not restored', ['Back', 'Discard'], ''],
+  ])('%s', async (_description, buttonNames, expected) => {
+    const device = await typePassage('草稿');
+    await advanceTime(500);
+    await pressButtons(...buttonNames);
+
+    await forceQuitAndRelaunch(device);
+    await pressButtons('Type');
+
+    expect(screen.getByLabelText('Chinese text')).toHaveDisplayValue(expected);
+  });
 });

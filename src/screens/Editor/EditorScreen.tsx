@@ -30,6 +30,7 @@ export function EditorScreen({
     savedPassage,
     changeFields,
     savePassage,
+    deleteDraft,
   } = useEditorForm(route.params);
   const isNewPassage = !route.params;
 
@@ -96,7 +97,10 @@ export function EditorScreen({
         </View>
         <EditorStatus text={fields.text} errorMessage={errorMessage} />
       </ScreenLayout>
-      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <DiscardGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        onDiscard={deleteDraft}
+      />
     </KeyboardAvoidingView>
   );
 }

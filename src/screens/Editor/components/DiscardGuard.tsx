@@ -6,12 +6,16 @@ import {
 import {type ReactElement, useState} from 'react';
 import {Dialog} from '../../../design-system/components/Dialog';
 
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  onDiscard(): void;
+}
+
 /** Asks before the back button, Android's back gesture or iOS's swipe discards an edit. */
 export function DiscardGuard({
   hasUnsavedChanges,
-}: {
-  hasUnsavedChanges: boolean;
-}): ReactElement | null {
+  onDiscard,
+}: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -32,6 +36,7 @@ export function DiscardGuard({
       isDestructive
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard();
         navigation.dispatch(blockedAction);
       }}
       onCancel={() => setBlockedAction(null)}

@@ -1,16 +1,13 @@
 import {useRef, useState} from 'react';
 import type {RouteParams} from '../../../navigation/routes';
+import type {EditorFields} from '../../../storage/draftRepository';
 import {useRuntime} from '../../../stores/runtimeContext';
 import {
   convertToSingleLine,
   findTitleError,
   validatePassageText,
 } from '../../../text/passageText';
-
-interface EditorFields {
-  title: string;
-  text: string;
-}
+import {useEditorDraft} from './useEditorDraft';
 
 interface EditorForm {
   fields: EditorFields;
@@ -20,15 +17,15 @@ interface EditorForm {
   savedPassage: RouteParams['Reader'] | null;
   changeFields(changes: Partial<EditorFields>): void;
   savePassage(): void;
+  deleteDraft(): void;
 }
 
 export function useEditorForm(original: RouteParams['Editor']): EditorForm {
   const {libraryStore, snackbarStore} = useRuntime();
-  const initialFields = {
-    title: original?.title ?? '',
-    text: original?.text ?? '',
-  };
-  const [fields, setFields] = useState(initialFields);
+  const {fields, isChanged, setFields, deleteDraft} = useEditorDraft(
+    original?.passageId ?? null,
+    {title: original?.title ?? '', text: original?.text ?? ''},
+  );
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [savedPassage, setSavedPassage] =
     useState<EditorForm['savedPassage']>(null);
@@ -55,6 +52,7 @@ export function useEditorForm(original: RouteParams['Editor']): EditorForm {
     isSubmitted.current = true;
     try {
       const passageId = await storePassage(title, validation.text);
+      deleteDraft();
       setSavedPassage({passageId, isTruncated: validation.isTruncated});
     } catch {
       isSubmitted.current = false;
@@ -62,16 +60,15 @@ export function useEditorForm(original: RouteParams['Editor']): EditorForm {
     }
   }
 
-  const isChanged =
-    fields.title !== initialFields.title || fields.text !== initialFields.text;
   return {
     fields,
     errorMessage,
     hasUnsavedChanges: isChanged && !savedPassage,
     savedPassage,
     savePassage,
+    deleteDraft,
     changeFields(changes) {
-      setFields(currentFields => ({...currentFields, ...changes}));
+      setFields({...fields, ...changes});
       setErrorMessage(null);
     },
   };
