@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {FallbackProps} from 'react-error-boundary';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppLogo} from '../design-system/components/AppLogo';
 import {Button} from '../design-system/components/Button';
@@ -24,9 +24,10 @@ function SafePage({children}: {children: ReactNode}): ReactElement {
 
 /** Continues the native launch screen until the passages have been read. */
 export function LaunchScreen(): ReactElement {
+  const sharedStyles = useSharedStyles();
   const isSlowStart = useHasElapsed(LOGO_DELAY_MS);
   return (
-    <View style={[useSharedStyles().page, styles.centred]}>
+    <View style={[sharedStyles.page, sharedStyles.centred]}>
       {isSlowStart && <AppLogo size={96} />}
     </View>
   );
@@ -59,7 +60,3 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
     </SafePage>
   );
 }
-
-const styles = StyleSheet.create({
-  centred: {alignItems: 'center', justifyContent: 'center'},
-});

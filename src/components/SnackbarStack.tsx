@@ -14,7 +14,9 @@ import type {Snackbar} from '../stores/snackbarStore';
 
 function SnackbarView({message, onUndo}: Snackbar): ReactElement {
   const styles = useStyles();
-  useAnnouncement(message);
+  useAnnouncement(
+    onUndo ? `${message}. Undo is at the bottom of the screen.` : message,
+  );
   return (
     <Animated.View
       entering={ENTER_ANIMATION}

@@ -4,6 +4,7 @@ import {RADIUS, SIZE} from './tokens';
 
 export const useSharedStyles = createStyleHook(({colors}) => ({
   fill: {flex: 1},
+  centred: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   page: {flex: 1, backgroundColor: colors.background},
   column: {width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center'},
   card: {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 import {createStyleHook} from '../themeContext';
 import {MAX_BAR_FONT_SCALE, RADIUS, SIZE, SPACING} from '../tokens';
 import {AppText} from './AppText';
@@ -11,7 +11,7 @@ interface SegmentedControlProps<Value extends string> {
   optionLabels: Record<Value, string>;
   value: Value;
   onChange(value: Value): void;
-  style?: StyleProp<ViewStyle>;
+  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,12 +19,12 @@ export function SegmentedControl<Value extends string>({
   optionLabels,
   value,
   onChange,
-  style,
+  isFullWidth = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const options = Object.keys(optionLabels) as Value[];
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       <View style={styles.track} />
       {options.map(option => (
         <Touchable
@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string>({
           aria-label={optionLabels[option]}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.option}
+          style={[styles.option, isFullWidth && styles.growingOption]}
         >
           <View
             style={[styles.segment, option === value && styles.selectedSegment]}
@@ -66,8 +66,8 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.controlBackground,
   },
+  growingOption: {flexGrow: 1},
   option: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,

@@ -16,9 +16,7 @@ export function Spinner({label}: {label: string}): ReactElement {
 
 const styles = StyleSheet.create({
   container: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.lg,
     padding: SPACING.xl,
   },

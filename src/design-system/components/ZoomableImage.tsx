@@ -29,6 +29,10 @@ interface ZoomableImageProps {
 
 /** A shorter drag is a tap on the overlay. */
 const MIN_PAN_DISTANCE = 10;
+/** iOS decodes an image at its layout size, so it is laid out larger and scaled down. */
+const DECODE_SCALE = 3;
+/** Android downsamples a larger image, whose bitmap its canvas could not draw. */
+const MAX_UNSCALED_PIXEL_COUNT = 16_000_000;
 
 export function ZoomableImage({
   uri,
@@ -86,8 +90,12 @@ export function ZoomableImage({
               aria-label={label}
               source={{uri}}
               resizeMode="stretch"
-              resizeMethod="scale"
-              style={[StyleSheet.absoluteFill, styles.image]}
+              resizeMethod={
+                imageSize.width * imageSize.height <= MAX_UNSCALED_PIXEL_COUNT
+                  ? 'none'
+                  : 'scale'
+              }
+              style={styles.image}
             />
             {renderOverlay?.(content.width / imageSize.width)}
           </Animated.View>
@@ -100,5 +108,12 @@ export function ZoomableImage({
 const styles = StyleSheet.create({
   viewport: {flex: 1, overflow: 'hidden'},
   gestureArea: {flex: 1, alignItems: 'center', justifyContent: 'center'},
-  image: {borderRadius: RADIUS.sm},
+  image: {
+    position: 'absolute',
+    width: `${100 * DECODE_SCALE}%`,
+    height: `${100 * DECODE_SCALE}%`,
+    borderRadius: RADIUS.sm * DECODE_SCALE,
+    transform: [{scale: 1 / DECODE_SCALE}],
+    transformOrigin: 'left top',
+  },
 });

@@ -4,6 +4,7 @@ import {AppText} from '../../../design-system/components/AppText';
 import {BottomBar} from '../../../design-system/components/BottomBar';
 import {Button} from '../../../design-system/components/Button';
 import {ZoomButton} from '../../../design-system/components/ZoomButton';
+import {useSharedStyles} from '../../../design-system/sharedStyles';
 import {useIsShortScreen} from '../../../design-system/useIsShortScreen';
 import type {Zoom} from '../../../design-system/useZoom';
 import {usePictureSelectStyles} from '../styles/pictureSelectStyles';
@@ -25,6 +26,7 @@ export function SelectionBar({
   onRetake,
   onRead,
 }: SelectionBarProps): ReactElement {
+  const sharedStyles = useSharedStyles();
   const styles = usePictureSelectStyles();
   const isShortScreen = useIsShortScreen();
   const hasSelection = selectedCount > 0;
@@ -53,14 +55,14 @@ export function SelectionBar({
           variant="secondary"
           label="Retake"
           onPress={onRetake}
-          style={styles.retakeButton}
+          style={styles.actionButton}
         />
         <Button
           isCompact
           label="Read selected"
           disabled={!hasSelection}
           onPress={onRead}
-          style={styles.readButton}
+          style={[styles.actionButton, !isShortScreen && sharedStyles.fill]}
         />
       </View>
     </BottomBar>

@@ -29,6 +29,5 @@ export const usePictureSelectStyles = createStyleHook(({colors}) => ({
   },
   summary: {flex: 1, gap: 2},
   actions: {flexDirection: 'row', gap: SPACING.md},
-  retakeButton: {minHeight: 48, paddingHorizontal: SPACING.xl},
-  readButton: {flexGrow: 1, flexShrink: 1, minHeight: 48},
+  actionButton: {minHeight: 48, paddingHorizontal: SPACING.xl},
 }));

@@ -1,17 +1,15 @@
-import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {PageColourPicker} from '../../../components/PageColourPicker';
 import {AppText} from '../../../design-system/components/AppText';
 import {SegmentedControl} from '../../../design-system/components/SegmentedControl';
-import {useTheme} from '../../../design-system/themeContext';
 import {MAX_BAR_FONT_SCALE} from '../../../design-system/tokens';
 import {useIsShortScreen} from '../../../design-system/useIsShortScreen';
-import {MAX_FONT_SIZE, MIN_FONT_SIZE} from '../../../storage/settings';
 import {useSettings} from '../../../stores/runtimeContext';
 import {getNotationName} from '../../../text/readingFormat';
 import {useReaderOptions} from '../hooks/useReaderOptions';
 import {panelStyles} from '../styles/panelStyles';
+import {FontSizeSlider} from './FontSizeSlider';
 
 const HARD_WORD_LABELS = {
   off: 'Off',
@@ -26,7 +24,6 @@ const LABEL_PROPS = {
 } as const;
 
 export function DisplayPanel(): ReactElement {
-  const {colors} = useTheme();
   const {settings, updateSettings} = useSettings();
   const isShortScreen = useIsShortScreen();
   const rowStyle = [panelStyles.row, isShortScreen && panelStyles.halfRow];
@@ -41,21 +38,7 @@ export function DisplayPanel(): ReactElement {
           <AppText aria-hidden variant="detail" allowFontScaling={false}>
             字
           </AppText>
-          <Slider
-            accessibilityLabel="Text size"
-            minimumValue={MIN_FONT_SIZE}
-            maximumValue={MAX_FONT_SIZE}
-            step={1}
-            tapToSeek
-            value={settings.fontSize}
-            onValueChange={fontSize =>
-              updateSettings({fontSize: Math.round(fontSize)})
-            }
-            minimumTrackTintColor={colors.accentIcon}
-            maximumTrackTintColor={colors.outline}
-            thumbTintColor={colors.accentIcon}
-            style={panelStyles.slider}
-          />
+          <FontSizeSlider />
           <AppText
             aria-hidden
             allowFontScaling={false}
@@ -78,6 +61,7 @@ export function DisplayPanel(): ReactElement {
         {hardWordLabel}
       </AppText>
       <SegmentedControl
+        isFullWidth
         label={hardWordLabel}
         optionLabels={HARD_WORD_LABELS}
         value={settings.hardWordLevel}

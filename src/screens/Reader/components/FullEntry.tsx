@@ -29,6 +29,7 @@ export function FullEntry({tokenIndex, token}: FullEntryProps): ReactElement {
       <Pressable
         testID="full-entry"
         accessible={false}
+        focusable={false}
         onPress={() => toggleEntry(tokenIndex)}
         style={[sharedStyles.card, styles.card]}
       >

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {Text} from 'react-native';
+import {Text, View} from 'react-native';
 import type {LineItem} from '../domain/lineBreaks';
 import {widenTextFrame} from '../domain/textWidth';
 import type {LineAppearance} from '../styles/lineStyles';
@@ -13,16 +13,18 @@ function PlainTextView({
   item,
   appearance: {metrics, styles},
 }: PlainTextProps): ReactElement {
+  // The frame overlaps the neighbouring words, and Android ignores pointerEvents on a Text.
   return (
-    <Text
-      allowFontScaling={false}
+    <View
       style={[
-        styles.plainText,
+        styles.plainTextFrame,
         widenTextFrame(item.x, item.width, metrics.fontSize),
       ]}
     >
-      {item.cells.map(cell => cell.text).join('')}
-    </Text>
+      <Text allowFontScaling={false} style={styles.cell}>
+        {item.cells.map(cell => cell.text).join('')}
+      </Text>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import {type ReactElement, useDeferredValue} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -7,6 +7,7 @@ import {
 import {Button} from '../../../design-system/components/Button';
 import {Spinner} from '../../../design-system/components/Spinner';
 import {StatusMessage} from '../../../design-system/components/StatusMessage';
+import {useSharedStyles} from '../../../design-system/sharedStyles';
 import {SIZE} from '../../../design-system/tokens';
 import {useHasElapsed} from '../../../hooks/useHasElapsed';
 import {useSetting} from '../../../stores/runtimeContext';
@@ -21,8 +22,11 @@ const MAX_SCALED_FONT_SIZE = 64;
 const SPINNER_DELAY_MS = 250;
 
 function LoadingState(): ReactElement | null {
+  const sharedStyles = useSharedStyles();
   return useHasElapsed(SPINNER_DELAY_MS) ? (
-    <Spinner label="Getting the words ready…" />
+    <View style={sharedStyles.centred}>
+      <Spinner label="Getting the words ready…" />
+    </View>
   ) : null;
 }
 

@@ -32,6 +32,7 @@ function WordView({
       aria-label={getVisibleSurface(item.token)}
       accessibilityLanguage={LANGUAGE_TAGS[pronunciation]}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityTap={handlers.onPress}
       onAccessibilityAction={handlers.onLongPress}
       style={[styles.wordColumn, {left: item.x - metrics.wordGap / 2}]}
       {...handlers}

@@ -1,5 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {type RefObject, useMemo} from 'react';
+import {Platform} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Line} from '../domain/lineBreaks';
 import {limitScrollDistance} from '../domain/scrollGeometry';
@@ -36,7 +37,12 @@ function scrollBy(
     },
   );
   if (limitedDistance !== 0) {
-    list.scrollToOffset({offset: scrollOffset + limitedDistance, animated});
+    const target = {offset: scrollOffset + limitedDistance, animated};
+    list.scrollToOffset(target);
+    if (Platform.OS === 'android') {
+      // Android runs the command before the new layout, so it can stop at the old end.
+      requestAnimationFrame(() => list.scrollToOffset(target));
+    }
   }
   return limitedDistance;
 }

@@ -11,7 +11,7 @@ export type LineStyles = Record<
   | 'wordColumn'
   | 'highlight'
   | 'cell'
-  | 'plainText'
+  | 'plainTextFrame'
   | 'ruby'
   | 'syllable'
   | 'definitionFrame'
@@ -62,13 +62,7 @@ export function createLineStyles(
       pointerEvents: 'none',
     },
     cell: {...text, userSelect: 'none'},
-    plainText: {
-      ...text,
-      position: 'absolute',
-      bottom: 0,
-      pointerEvents: 'none',
-      userSelect: 'none',
-    },
+    plainTextFrame: {position: 'absolute', bottom: 0, pointerEvents: 'none'},
     ruby: {
       position: 'absolute',
       bottom: metrics.textHeight,
