@@ -1,4 +1,5 @@
 import type {SqlDatabase, SqlStatement, SqlValue} from '../services/types';
+import {mapOffsetThroughEdit} from '../text/offsetMapping';
 import {createExcerpt} from '../text/passageText';
 import {listSummaries, updateSearchKeys} from './passageSearch';
 import type {Passage, PassageRepository} from './types';
@@ -21,7 +22,7 @@ function createRenameStatements(
 }
 
 function createTextChangeStatements(
-  passageId: string,
+  {id: passageId, readingOffset, text: oldText}: Passage,
   text: string,
 ): SqlStatement[] {
   const params = [passageId];
@@ -31,8 +32,12 @@ function createTextChangeStatements(
       params: [text, passageId],
     },
     {
-      sql: 'UPDATE passage SET excerpt = ?, is_all_revealed = 0 WHERE id = ?',
-      params: [createExcerpt(text), passageId],
+      sql: 'UPDATE passage SET excerpt = ?, reading_offset = ?, is_all_revealed = 0 WHERE id = ?',
+      params: [
+        createExcerpt(text),
+        mapOffsetThroughEdit(readingOffset, oldText, text),
+        passageId,
+      ],
     },
     {sql: 'DELETE FROM token_cache WHERE passage_id = ?', params},
     {sql: 'DELETE FROM tap_state WHERE passage_id = ?', params},
@@ -102,7 +107,7 @@ export function createPassageRepository(
         ...createRenameStatements(passageId, title),
         ...(text === passage.text
           ? []
-          : createTextChangeStatements(passageId, text)),
+          : createTextChangeStatements(passage, text)),
       ]);
     },
 
