@@ -36,13 +36,21 @@ async function getTopParagraphNumber(page) {
   return parseInt((await listVisibleLines(page))[0]?.text, 10);
 }
 
+async function scrollReader(page, distance) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, distance);
+  await expect(page.getByTestId('reader-lines')).not.toHaveJSProperty(
+    'scrollTop',
+    0,
+  );
+  // The list corrects its estimated offsets shortly after a scroll ends.
+  await page.waitForTimeout(800);
+}
+
 async function scrollIntoLongText(page) {
   await pasteText(page, LONG_TEXT);
-  await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 9000);
+  await scrollReader(page, 9000);
   await expect.poll(() => getTopParagraphNumber(page)).toBeGreaterThan(20);
-  // The list corrects its estimated offsets shortly after a scroll ends.
-  await page.waitForTimeout(500);
   return getTopParagraphNumber(page);
 }
 
@@ -161,10 +169,35 @@ for (const [description, applyChange] of Object.entries(POSITION_CHANGES)) {
 test('progress reaches 100% at the end of the passage', async ({page}) => {
   await pasteText(page, SAMPLE_TEXTS.simplified);
 
-  await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 5000);
+  await scrollReader(page, 5000);
 
   await expect(
     page.getByRole('progressbar', {name: 'Reading progress'}),
   ).toHaveAttribute('aria-valuenow', '100');
+});
+
+test('a tap on a partly hidden top line brings its pronunciation into view', async ({
+  page,
+}) => {
+  await pasteText(page, SAMPLE_TEXTS.simplified);
+  const {x, y} = await getCentre(page.getByText('喜', {exact: true}));
+  await scrollReader(page, 20);
+
+  await page.mouse.click(x, y - 20);
+
+  await expect(getButton(page, 'xǐ huan')).toBeInViewport({ratio: 0.99});
+});
+
+test('closing a tall entry from its end returns to the word', async ({
+  page,
+}) => {
+  await pasteText(page, `行。\n\n${LONG_TEXT}`);
+  await getButton(page, '行').click({delay: 700});
+  await page.getByTestId('full-entry').waitFor();
+  await scrollReader(page, 300);
+
+  await page.mouse.click(24, 120);
+
+  await expect(page.getByTestId('full-entry')).toBeHidden();
+  await expect(getButton(page, '行')).toBeInViewport({ratio: 0.99});
 });

@@ -125,3 +125,11 @@ test('opens from a screen-reader action', async () => {
 
   expect(queryEntry()).toBeVisible();
 });
+
+test('stays open when the pronunciation is switched', async () => {
+  await openEntry('我喜欢看书', '喜欢');
+
+  await pressButtons('Mandarin');
+
+  expect(queryEntry()).toHaveTextContent(/^喜欢hei2 fun1/);
+});

@@ -12,7 +12,7 @@ const SCROLL_STATE = {
 test.each([
   ['scrolls the whole distance when there is room', 34, 400, 34],
   ['keeps the top of the line in view', 34, 110, 10],
-  ['stays still when the top of the line is already hidden', 34, 90, 0],
+  ['scrolls back when the top of the line is hidden', 34, 90, -10],
   ['stops at the end of the content', 500, 690, 300],
   ['stops at the start of the content', -150, 400, -100],
 ])('limitScrollDistance %s', (_description, distance, lineTop, expected) => {

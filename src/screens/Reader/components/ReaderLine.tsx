@@ -48,9 +48,10 @@ function ReaderLineView({
     {
       line,
       lineIndex,
-      height: layout.height,
+      layout,
       tapSequence: Math.max(...words.map(word => word?.tapSequence ?? 0)),
-      expandedTokenIndex: expandedItem?.tokenIndex ?? null,
+      expandedLookup:
+        expandedItem && words[line.items.indexOf(expandedItem)]?.lookup,
     },
     scrolling,
   );

@@ -86,3 +86,18 @@ export function computeAnnotationLayout(
     height: baseHeight + definitionsHeight + metrics.lineGap + line.marginTop,
   };
 }
+
+/** Returns the distance from the top of the line to the annotation of the word with `tapSequence`. */
+export function getAnnotationTop(
+  {definitions, baseHeight, height}: AnnotationLayout,
+  tapSequence: number,
+): number {
+  const definition = definitions.find(
+    candidate => candidate.tapSequence === tapSequence,
+  );
+  return (
+    height -
+    baseHeight -
+    (definition ? definition.elevation + definition.height : 0)
+  );
+}

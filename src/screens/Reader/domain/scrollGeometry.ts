@@ -7,19 +7,16 @@ export interface ScrollState {
 }
 
 /**
- * Limits `distance` to what the list can scroll, and so that the line whose
- * top edge is at `lineTop` does not move above the viewport.
+ * Limits `distance` to what the list can scroll, and so that the content at
+ * `visibleY` is not above the viewport, even if that means scrolling back.
  */
 export function limitScrollDistance(
   distance: number,
-  lineTop: number,
+  visibleY: number,
   {scrollOffset, viewportHeight, contentHeight}: ScrollState,
 ): number {
-  const maxOffset = Math.min(lineTop, contentHeight - viewportHeight);
-  return (
-    clampValue(scrollOffset + distance, 0, Math.max(scrollOffset, maxOffset)) -
-    scrollOffset
-  );
+  const maxOffset = clampValue(contentHeight - viewportHeight, 0, visibleY);
+  return clampValue(scrollOffset + distance, 0, maxOffset) - scrollOffset;
 }
 
 /** The share of the hidden text that is above the viewport: 0 at the start and 1 at the end. */

@@ -10,15 +10,16 @@ const GRAPHEME_PATTERN =
 const EMOJI_WIDTH_EM = 1.4;
 const DEFAULT_WIDTH_EM = 1;
 
-/** Widths in em, slightly above those of San Francisco and Roboto. The first match applies. */
+/** Widths in em, close to those of San Francisco and Roboto. The first match applies. */
 const PROPORTIONAL_WIDTHS: [RegExp, number][] = [
-  [/^[ ijlI.,:;!'|‘’·]/, 0.28],
-  [/^[īíǐìfrt()[\]/\\]/, 0.38],
-  [/^[-"“”*ˊˇˋ˙]/, 0.5],
-  [/^[mwMW@%]/, 0.93],
-  [/^[a-z?à-ž\u01cd-\u01f9]/, 0.6],
-  [/^[0-9]/, 0.64],
-  [/^[!-~\u00a1-\u04ff]/, 0.74],
+  [/^[ ijlI.,:;!'|‘’·]/, 0.26],
+  [/^[īíǐìfrt()[\]/\\]/, 0.37],
+  [/^[-"“”*ˊˇˋ˙]/, 0.44],
+  [/^[mwMW@%]/, 0.9],
+  [/^[aceksvxyz?]/, 0.54],
+  [/^[a-zà-ž\u01cd-\u01f9]/, 0.58],
+  [/^[0-9]/, 0.6],
+  [/^[!-~\u00a1-\u04ff]/, 0.7],
 ];
 
 /** Hermes has no Intl.Segmenter. */

@@ -8,9 +8,16 @@ import {limitScrollDistance} from '../domain/scrollGeometry';
 export const LIST_BOTTOM_PADDING = 40;
 
 export interface LineScrolling {
-  /** Keeps the text of a line still after a tap has changed its height by `heightChange`. */
-  compensateResize(lineIndex: number, heightChange: number): void;
-  /** Brings the bottom of a line into view, without hiding its top. */
+  /**
+   * Keeps the text of a line still after a tap has changed its height, unless
+   * that would hide the annotation, which starts `annotationTop` into the line.
+   */
+  compensateResize(
+    lineIndex: number,
+    heightChange: number,
+    annotationTop: number,
+  ): void;
+  /** Brings the top of a line into view, and as much of its full entry as fits. */
   showWholeLine(lineIndex: number): void;
   /** Both requests wait for this call, which the list makes when its new layout is ready. */
   applyPendingScroll(): void;
@@ -22,20 +29,16 @@ type LineList = FlashListRef<Line>;
 function scrollBy(
   list: LineList,
   distance: number,
-  lineIndex: number,
+  visibleY: number,
   animated: boolean,
 ): number {
   const scrollOffset = list.getAbsoluteLastScrollOffset();
-  const limitedDistance = limitScrollDistance(
-    distance,
-    list.getLayout(lineIndex)?.y ?? 0,
-    {
-      scrollOffset,
-      viewportHeight: list.getWindowSize().height,
-      contentHeight:
-        list.getChildContainerDimensions().height + LIST_BOTTOM_PADDING,
-    },
-  );
+  const limitedDistance = limitScrollDistance(distance, visibleY, {
+    scrollOffset,
+    viewportHeight: list.getWindowSize().height,
+    contentHeight:
+      list.getChildContainerDimensions().height + LIST_BOTTOM_PADDING,
+  });
   if (limitedDistance !== 0) {
     const target = {offset: scrollOffset + limitedDistance, animated};
     list.scrollToOffset(target);
@@ -58,8 +61,10 @@ export function useLineScrolling(
     let uncompensated = {lineIndex: -1, distance: 0};
 
     return {
-      compensateResize(lineIndex, heightChange) {
+      compensateResize(lineIndex, heightChange, annotationTop) {
         pendingScroll = list => {
+          const annotationY =
+            (list.getLayout(lineIndex)?.y ?? 0) + annotationTop;
           const distance =
             heightChange +
             (uncompensated.lineIndex === lineIndex
@@ -69,7 +74,7 @@ export function useLineScrolling(
             lineIndex,
             distance: Math.max(
               0,
-              distance - scrollBy(list, distance, lineIndex, false),
+              distance - scrollBy(list, distance, annotationY, false),
             ),
           };
         };
@@ -78,13 +83,15 @@ export function useLineScrolling(
       showWholeLine(lineIndex) {
         pendingScroll = list => {
           const {y = 0, height = 0} = list.getLayout(lineIndex) ?? {};
-          const viewportBottom =
-            list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+          const scrollOffset = list.getAbsoluteLastScrollOffset();
+          const overflow =
+            y + height - scrollOffset - list.getWindowSize().height;
+          const isTopVisible = y >= scrollOffset;
           scrollBy(
             list,
-            Math.max(0, y + height - viewportBottom),
-            lineIndex,
-            !isMotionReduced,
+            Math.max(0, overflow),
+            y,
+            isTopVisible && !isMotionReduced,
           );
         };
       },

@@ -2,6 +2,7 @@ import {createTaskQueue} from '../../../services/taskQueue';
 import type {Passage, ReadingPosition} from '../../../storage/types';
 import type {Runtime} from '../../../stores/runtime';
 import {getOtherPronunciation} from '../../../text/readingFormat';
+import {findSpanIndex} from '../domain/offsets';
 import {loadReaderContent} from '../domain/readerContent';
 import {createLayerActions} from './layerActions';
 import {createReaderStore, type ReaderStore} from './readerStore';
@@ -91,10 +92,16 @@ export function createReaderSession(
     const state = store.getState();
     const pronunciation = getOtherPronunciation(state.pronunciation);
     passages.setPronunciation(passageId, pronunciation).catch(showWriteFailure);
-    if (state.passage && state.annotatedText.assumedPronunciation) {
-      await showPassage({...state.passage, pronunciation});
-    } else {
+    if (!state.passage || !state.annotatedText.assumedPronunciation) {
       store.setState({pronunciation});
+      return;
+    }
+    await showPassage({...state.passage, pronunciation});
+    if (state.expandedTokenIndex !== null) {
+      const {start} = state.annotatedText.tokens[state.expandedTokenIndex];
+      await wordActions.toggleEntry(
+        findSpanIndex(store.getState().annotatedText.tokens, start),
+      );
     }
   }
 
