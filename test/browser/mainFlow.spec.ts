@@ -48,14 +48,31 @@ test('a long press opens the full entry beneath the line', async ({page}) => {
   expect(entry.y).toBeGreaterThanOrEqual(word.y + word.height);
 });
 
-test('a swipe uncovers Delete, which removes the row', async ({page}) => {
-  await openScenario(page, 'library-rows');
-  const {x, y} = await getCentre(getButton(page, '春晓'));
-
+async function swipeRow(page, title) {
+  const {x, y} = await getCentre(getButton(page, title));
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x - 140, y, {steps: 10});
   await page.mouse.up();
+  await getButton(page, `Delete ${title}`).waitFor();
+}
+
+test('swiping a second row closes the first', async ({page}) => {
+  await openScenario(page, 'library-rows');
+  const closedCentre = await getCentre(getButton(page, '春晓'));
+  await swipeRow(page, '春晓');
+
+  await swipeRow(page, '媽媽嘅留言');
+
+  await expect
+    .poll(() => getCentre(getButton(page, '春晓')))
+    .toEqual(closedCentre);
+});
+
+test('a swipe uncovers Delete, which removes the row', async ({page}) => {
+  await openScenario(page, 'library-rows');
+
+  await swipeRow(page, '春晓');
   await getButton(page, 'Delete 春晓').click();
 
   await expect(getButton(page, '春晓')).toBeHidden();

@@ -25,16 +25,29 @@ export function PassageList({
   const deletePassage = useLibrary(state => state.deletePassage);
   const [renameTarget, setRenameTarget] = useState<PassageSummary | null>(null);
 
+  // At most one row shows its Delete button.
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+
+  const recordSwipe = useCallback((passageId: string, isOpen: boolean) => {
+    if (isOpen) {
+      setSwipedId(passageId);
+    } else {
+      setSwipedId(currentId => (currentId === passageId ? null : currentId));
+    }
+  }, []);
+
   const renderRow: ListRenderItem<PassageSummary> = useCallback(
     ({item}) => (
       <PassageRow
         summary={item}
+        isSwipedOpen={item.id === swipedId}
+        onSwipe={recordSwipe}
         onOpen={onOpen}
         onRename={setRenameTarget}
         onDelete={deletePassage}
       />
     ),
-    [deletePassage, onOpen],
+    [deletePassage, onOpen, recordSwipe, swipedId],
   );
 
   return (

@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useRef, useState} from 'react';
+import {memo, type ReactElement, useEffect, useRef} from 'react';
 import type {AccessibilityActionEvent} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
@@ -15,6 +15,8 @@ import {SOURCE_DETAILS} from './sourceDetails';
 
 interface PassageRowProps {
   summary: PassageSummary;
+  isSwipedOpen: boolean;
+  onSwipe(passageId: string, isOpen: boolean): void;
   onOpen(summary: PassageSummary): void;
   onRename(summary: PassageSummary): void;
   onDelete(summary: PassageSummary): void;
@@ -28,17 +30,23 @@ const ACCESSIBILITY_ACTIONS = [
 
 function PassageRowView({
   summary,
+  isSwipedOpen,
+  onSwipe,
   onOpen,
   onRename,
   onDelete,
 }: PassageRowProps): ReactElement {
   const styles = usePassageRowStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
   const {title, excerpt, source, openedAt, progress} = summary;
   const openedDate = formatOpenedDate(new Date(openedAt), new Date());
   const progressHint =
     progress > 0 ? `, ${Math.round(progress * 100)}% read` : '';
+
+  useEffect(() => {
+    const swipeable = swipeableRef.current;
+    return isSwipedOpen ? () => swipeable?.close() : undefined;
+  }, [isSwipedOpen]);
 
   function runAccessibilityAction({
     nativeEvent: {actionName},
@@ -57,7 +65,10 @@ function PassageRowView({
         aria-label={`Delete ${title}`}
         aria-hidden={!isSwipedOpen}
         tabIndex={isSwipedOpen ? 0 : -1}
-        onPress={() => onDelete(summary)}
+        onPress={() => {
+          onSwipe(summary.id, false);
+          onDelete(summary);
+        }}
         style={styles.deleteAction}
       >
         <Icon name="trash-can-outline" color="buttonText" />
@@ -74,8 +85,8 @@ function PassageRowView({
       ref={swipeableRef}
       overshootFriction={8}
       renderRightActions={renderDeleteAction}
-      onSwipeableWillOpen={() => setIsSwipedOpen(true)}
-      onSwipeableClose={() => setIsSwipedOpen(false)}
+      onSwipeableWillOpen={() => onSwipe(summary.id, true)}
+      onSwipeableClose={() => onSwipe(summary.id, false)}
       containerStyle={styles.row}
       childrenContainerStyle={styles.swipeContent}
     >
@@ -86,7 +97,7 @@ function PassageRowView({
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={runAccessibilityAction}
         onPress={() =>
-          isSwipedOpen ? swipeableRef.current?.close() : onOpen(summary)
+          isSwipedOpen ? onSwipe(summary.id, false) : onOpen(summary)
         }
         onLongPress={() => onRename(summary)}
       >

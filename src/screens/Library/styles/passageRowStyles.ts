@@ -32,7 +32,9 @@ export const usePassageRowStyles = createStyleHook(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    marginRight: SPACING.lg,
+    // Inset, so that no red shows at the corners of the card that covers it.
+    marginVertical: 1,
+    marginRight: SPACING.lg + 1,
     marginLeft: -SPACING.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.errorText,
