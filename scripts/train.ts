@@ -2,10 +2,10 @@
  * Trains the files in data/model/. The same inputs give the same files.
  * Usage: train.ts CORPUS_DIRECTORY
  */
-import {createTransitionTable} from '../src/text/engine/engineTables';
-import {formatModel, MODEL_KINDS} from '../src/text/engine/lexiconFormat';
-import type {ModelKind, TransitionTable} from '../src/text/engine/types';
-import {writeModelFile} from './engine/modelFiles';
+import {times} from 'lodash';
+import type {ModelKind, TransitionCosts} from '../src/text/engine/types';
+import {packModel} from '../src/text/engine/weightTable';
+import {writeModelFile, writeWeights} from './engine/modelFiles';
 import {convertCostToCount} from './engine/wordFrequencies';
 import {runScript} from './lib/runScript';
 import {correctSplitErrors} from './training/correctSplitErrors';
@@ -13,7 +13,7 @@ import {
   labelJyutping,
   labelPinyin,
   labelSpokenPinyin,
-  labelTraditional,
+  createTraditionalLabeller,
 } from './training/labellers';
 import {prepareTraining, type TrainingState} from './training/prepareTraining';
 import {
@@ -31,31 +31,38 @@ import {trainTagModel} from './training/trainTagModel';
 
 /** Smaller changes to a word's cost are not worth storing. */
 const MIN_STORED_COST_CHANGE = 3;
+/** The few sentences with marked words must hold their own against a corpus. */
+const OWN_WORDS_REPEAT_COUNT = 4;
 
 function trainSegmentation({
   words,
-  initialTransitions,
+  classNames,
   samples,
   headwords,
-}: TrainingState): TransitionTable {
+}: TrainingState): TransitionCosts {
   const initialCosts = words.map(word => ({...word.costs}));
+  const initialTransitions = classNames.map(() => classNames.map(() => 0));
   const checkedMandarin = [
     ...samples.udSimplified,
     ...samples.ownMandarin,
-    ...samples.ownWords,
+    ...times(OWN_WORDS_REPEAT_COUNT, () => samples.ownWords).flat(),
   ];
   const mandarin = [...samples.cpp, ...samples.aishell, ...checkedMandarin];
   const cantonese = [...samples.hkcancorWords, ...samples.ownCantonese];
 
   correctWordCosts(words, mandarin, 'mandarin', initialTransitions);
   correctWordCosts(words, cantonese, 'cantonese', initialTransitions);
-  const rows = correctSplitErrors(
+  const transitions = correctSplitErrors(
     [...checkedMandarin, ...cantonese],
     headwords,
     estimateTransitions(mandarin, initialTransitions),
   );
 
-  writeModelFile('transitions', rows, costs => costs.join(' '));
+  writeModelFile(
+    'transitions',
+    classNames.map((name, index) => [name, transitions[index]] as const),
+    costs => costs.join(' '),
+  );
   for (const variety of ['mandarin', 'cantonese'] as const) {
     const changedWords = words.filter(
       ({costs}, index) =>
@@ -69,7 +76,6 @@ function trainSegmentation({
         String(Math.ceil(Number(convertCostToCount(cost).toPrecision(2)))),
     );
   }
-  const transitions = createTransitionTable(rows);
   const everydayCounts = [...countWords(samples.ownMandarin, transitions)]
     .filter(([, count]) => count > 1)
     .map(([{key}, count]) => [key, count] as const);
@@ -78,8 +84,8 @@ function trainSegmentation({
 }
 
 function trainReadings(
-  {samples}: TrainingState,
-  transitions: TransitionTable,
+  {samples, minorEntryIds}: TrainingState,
+  transitions: TransitionCosts,
 ): void {
   // The corpora lack conversation, so the project's own sentences weigh more.
   const sources: Record<ModelKind, LabelledSource[]> = {
@@ -94,28 +100,25 @@ function trainReadings(
       {samples: samples.ownCantonese, weight: 3, labelWord: labelJyutping},
     ],
     traditional: [
-      {
-        samples: samples.udTraditional,
-        weight: 0.3,
-        labelWord: labelTraditional,
-      },
-      {samples: samples.ownTraditional, weight: 2, labelWord: labelTraditional},
-    ],
+      {samples: samples.udTraditional, weight: 0.3},
+      {samples: samples.ownConverted, weight: 0.3},
+      {samples: samples.ownTraditional, weight: 2},
+    ].map(source => ({
+      ...source,
+      labelWord: createTraditionalLabeller(minorEntryIds),
+      isSpellingHidden: true,
+    })),
   };
   const tagModel = trainTagModel(
     [...sources.pinyin, ...sources.jyutping],
     transitions,
   );
-  writeModelFile('tag-weights', [['tag', tagModel]], formatModel);
-  for (const kind of MODEL_KINDS) {
+  writeWeights('tag', [['tag', tagModel]]);
+  for (const kind of Object.keys(sources) as ModelKind[]) {
     const occurrences = sources[kind].flatMap(source =>
-      listOccurrences(source, transitions, tagModel),
+      listOccurrences(source, transitions, packModel(tagModel)),
     );
-    writeModelFile(
-      `${kind}-weights`,
-      trainContextModels(occurrences),
-      formatModel,
-    );
+    writeWeights(kind, trainContextModels(occurrences));
   }
 }
 
@@ -124,7 +127,7 @@ runScript(async () => {
   if (!corpusDirectory) {
     throw new Error('Usage: train CORPUS_DIRECTORY');
   }
-  const state = await prepareTraining(readTrainingSets(corpusDirectory));
+  const state = prepareTraining(readTrainingSets(corpusDirectory));
   trainReadings(state, trainSegmentation(state));
   console.log('Wrote data/model/.');
 });

@@ -2,14 +2,14 @@ import {sortBy} from 'lodash';
 import {countHanCharacters} from '../../src/text/engine/characterRanges';
 import {detectScript} from '../../src/text/engine/detectScript';
 import {UNKNOWN_HAN_WORD} from '../../src/text/engine/fallbackWords';
+import {hashText} from '../../src/text/engine/featureHash';
+import {WORD_KINDS} from '../../src/text/engine/lexiconPage';
 import {normalizeWithoutWhitespace} from '../../src/text/engine/normalizeText';
-import type {
-  CharacterMap,
-  LexiconEntry,
-  LexiconWord,
-} from '../../src/text/engine/types';
+import {isSpelledAt} from '../../src/text/engine/spelling';
+import type {CharacterMap, LexiconEntry} from '../../src/text/engine/types';
 import type {BuiltEntry} from '../dictionary/types';
-import {addToGroup} from './counting';
+import type {BuiltWord} from './builtWord';
+import {addCount, findKeysAbove} from './counting';
 import {loadJiebaWords} from './jiebaWords';
 import {createTagger} from './partOfSpeech';
 import {convertCountToCost} from './wordFrequencies';
@@ -23,9 +23,9 @@ const MIN_CANTONESE_COUNTS: Partial<Record<BuiltEntry['origin'], number>> = {
   'cc-canto': 20,
 };
 const COMPOUND_KEY = /^\p{Script=Han}{2,5}$/u;
-const MIN_COMPOUND_COUNT = 10;
+const MIN_COMPOUND_COUNT = 5;
 /** Makes up for the cheap transitions that a compound's parts get. */
-const COMPOUND_COUNT_FACTOR = 3;
+const COMPOUND_COUNT_FACTOR = 5;
 
 interface IndexedEntry {
   source: BuiltEntry;
@@ -72,20 +72,57 @@ function groupEntriesByKey(
     };
     for (const key of new Set([simplified.key, traditional.key])) {
       if ([...key].length <= MAX_KEY_LENGTH && countHanCharacters(key) > 0) {
-        addToGroup(entriesByKey, key, {source, entry});
+        entriesByKey.set(key, [
+          ...(entriesByKey.get(key) ?? []),
+          {source, entry},
+        ]);
       }
     }
   }
   return entriesByKey;
 }
 
+/** Returns the characters that stand for several traditional ones, as 发 does. */
+function findMergedKeys(characterMap: CharacterMap): Set<string> {
+  const extraSpellingCounts = new Map<string, number>();
+  characterMap.forEach((form, codePoint) => {
+    if (form?.spelling === String.fromCodePoint(codePoint)) {
+      // A simplified-only character is not a traditional spelling of itself.
+      addCount(
+        extraSpellingCounts,
+        form.key,
+        form.script === 'simplified' ? -1 : 1,
+      );
+    }
+  });
+  return findKeysAbove(extraSpellingCounts, 0);
+}
+
+function findWordKind(
+  key: string,
+  entries: readonly LexiconEntry[],
+  mergedKeys: ReadonlySet<string>,
+): number {
+  const characters = [...key];
+  if (
+    characters.length === 1 ||
+    !characters.some(character => mergedKeys.has(character))
+  ) {
+    return WORD_KINDS.plain;
+  }
+  return entries.some(entry => isSpelledAt(entry, key, 0))
+    ? WORD_KINDS.spellingDependent
+    : WORD_KINDS.convertedOnly;
+}
+
 /** Builds the words of the lexicon from the entries and jieba, untrained. */
 export function buildWords(
   sources: readonly BuiltEntry[],
   characterMap: CharacterMap,
-): LexiconWord[] {
+): BuiltWord[] {
   const jiebaWords = loadJiebaWords();
   const findTag = createTagger();
+  const mergedKeys = findMergedKeys(characterMap);
   return [...groupEntriesByKey(sources, characterMap)].map(
     ([key, unsortedGroup]) => {
       const group = sortEntries(key, unsortedGroup);
@@ -97,7 +134,9 @@ export function buildWords(
         ...group.map(({source}) => MIN_CANTONESE_COUNTS[source.origin] ?? 0),
       );
       const isCantoneseOnly =
-        bestSource.variety === 'cantonese' && [...key].length > 1;
+        [...key].length > 1 && bestSource.variety === 'cantonese';
+      const entries = group.map(({entry}) => entry);
+      const tag = findTag(key, bestSource, jiebaWord?.tag);
       return {
         ...UNKNOWN_HAN_WORD,
         key,
@@ -105,9 +144,11 @@ export function buildWords(
           mandarin: isCantoneseOnly ? Infinity : convertCountToCost(count),
           cantonese: convertCountToCost(cantoneseCount),
         },
-        tag: findTag(key, bestSource, jiebaWord?.tag),
-        entries: group.map(({entry}) => entry),
-        models: {},
+        keyHash: hashText(key),
+        tag,
+        tagHash: hashText(tag),
+        kind: findWordKind(key, entries, mergedKeys),
+        entries,
       };
     },
   );
@@ -118,9 +159,9 @@ export function buildWords(
  * 公安部门. They have no entries and only show where a word ends.
  */
 export function buildCompounds(
-  words: readonly LexiconWord[],
+  words: readonly BuiltWord[],
   characterMap: CharacterMap,
-): LexiconWord[] {
+): BuiltWord[] {
   const keys = new Set(words.map(word => word.key));
   return [...loadJiebaWords()]
     .filter(
@@ -137,6 +178,7 @@ export function buildCompounds(
         key,
         costs: {mandarin: cost, cantonese: cost},
         tag: 'noun',
+        kind: WORD_KINDS.compound,
       };
     });
 }

@@ -110,7 +110,11 @@ export function buildCharacterRows(
     ...traditionalCounts.keys(),
   ]);
   return [...characters].flatMap((character): CharacterRow[] => {
-    const spelling = findSpelling(encodingVariants.get(character) ?? character);
+    const standardForm = findSpelling(
+      encodingVariants.get(character) ?? character,
+    );
+    const spelling =
+      standardForm.length > character.length ? character : standardForm;
     const simplified = findKey(spelling);
     // Both spellings of a word are indexed, so an unconverted one is found too.
     const key = simplified.length === spelling.length ? simplified : spelling;

@@ -6,15 +6,11 @@ export function addCount<Key>(
   counts.set(key, (counts.get(key) ?? 0) + amount);
 }
 
-export function addToGroup<Key, Item>(
-  groups: Map<Key, Item[]>,
-  key: Key,
-  item: Item,
-): void {
-  const group = groups.get(key);
-  if (group) {
-    group.push(item);
-  } else {
-    groups.set(key, [item]);
-  }
+export function findKeysAbove<Key>(
+  counts: ReadonlyMap<Key, number>,
+  threshold: number,
+): Set<Key> {
+  return new Set(
+    [...counts].filter(([, count]) => count > threshold).map(([key]) => key),
+  );
 }

@@ -21,6 +21,12 @@ const SUPPLEMENT_RADICAL_PAIRS = `
   ⻢马 ⻣骨 ⻤鬼 ⻥鱼 ⻦鸟 ⻧卤 ⻨麦 ⻩黄 ⻪黾 ⻫斉 ⻬齐 ⻭歯 ⻮齿 ⻯竜 ⻰龙 ⻱龜 ⻲亀
   ⻳龟`;
 
+/** Old print forms and regional glyphs that Unicode encodes separately. */
+const GLYPH_VARIANT_PAIRS = `
+  靑青 淸清 眞真 愼慎 鎭鎮 塡填 顚顛 敎教 卽即 旣既 槪概 吿告 郞郎 鄕鄉 硏研 尙尚 屛屏
+  甁瓶 倂併 兪俞 飮飲 絶絕 値值 緖緒 戸戶 黒黑 歩步 渉涉 歳歲 毎每 徳德 晩晚 姫姬 娯娛
+  呉吳 頽頹 顔顏 産產 録錄 緑綠 縁緣 歴歷 巻卷 圏圈 奬獎 揺搖`;
+
 /** Maps each code point that only encodes another character to that character. */
 export function listEncodingVariants(): Map<string, string> {
   const variants = new Map<string, string>();
@@ -30,10 +36,15 @@ export function listEncodingVariants(): Map<string, string> {
       variants.set(character, character.normalize('NFKC').toLowerCase());
     }
   }
-  for (const [radical, character] of SUPPLEMENT_RADICAL_PAIRS.trim().split(
-    /\s+/,
-  )) {
-    variants.set(radical, character);
+  const pairs = (SUPPLEMENT_RADICAL_PAIRS + GLYPH_VARIANT_PAIRS)
+    .trim()
+    .split(/\s+/);
+  for (const [variant, character] of pairs) {
+    variants.set(variant, character);
+  }
+  // The Kangxi radical ⾭ maps to 靑, which is itself a variant.
+  for (const [variant, character] of variants) {
+    variants.set(variant, variants.get(character) ?? character);
   }
   return variants;
 }

@@ -1,6 +1,6 @@
 import {sortBy, sum} from 'lodash';
-import type {LexiconWord} from '../../src/text/engine/types';
 import type {FrequencyBand} from '../../src/text/types';
+import type {BuiltWord} from './builtWord';
 import {readModelFile} from './modelFiles';
 import {convertCostToCount, TOTAL_WORD_COUNT} from './wordFrequencies';
 
@@ -11,10 +11,10 @@ const BAND_END_RANKS = [500, 2000, 5000];
  * Ranks words as a learner meets them: news and everyday sentences count
  * equally, and a Cantonese word is as frequent as it is in Cantonese text.
  */
-export function assignFrequencyBands(words: readonly LexiconWord[]): void {
+export function assignFrequencyBands(words: readonly BuiltWord[]): void {
   const everydayCounts = readModelFile('everyday-counts', Number);
   const everydayScale = TOTAL_WORD_COUNT / sum([...everydayCounts.values()]);
-  const countInMandarin = ({key, costs}: LexiconWord): number =>
+  const countInMandarin = ({key, costs}: BuiltWord): number =>
     (convertCostToCount(costs.mandarin) +
       (everydayCounts.get(key) ?? 0) * everydayScale) /
     2;

@@ -1,11 +1,11 @@
-import type {
-  LexiconEntry,
-  LexiconWord,
-  Segment,
-  WordLattice,
-} from '../../src/text/engine/types';
-import {addCount} from '../engine/counting';
-import {agreesWithLabels, type Sample} from './samples';
+import type {LexiconEntry, Segment} from '../../src/text/engine/types';
+import {addCount, findKeysAbove} from '../engine/counting';
+import {
+  agreesWithLabels,
+  type Sample,
+  type TrainingWord,
+  type WordLattice,
+} from './samples';
 import {
   isCrossing,
   isEqualOrNeutral,
@@ -20,7 +20,11 @@ export interface SplitRules {
   /** A word is wrong unless one of its readings agrees with the labels. */
   isEqual: SyllableComparison;
   /** True if `word` is acceptable where the gold data has several words. */
-  mayJoinGoldWords: (word: LexiconWord) => boolean;
+  mayJoinGoldWords: (word: TrainingWord) => boolean;
+}
+
+interface TrainingSegment extends Segment {
+  word: TrainingWord;
 }
 
 type GoldRelation = 'equal' | 'crossing' | 'joining' | 'inside';
@@ -40,7 +44,7 @@ function compareWithGoldWords(sample: Sample, segment: Segment): GoldRelation {
     : 'inside';
 }
 
-function createSegment(word: LexiconWord, start: number): Segment {
+function createSegment(word: TrainingWord, start: number): TrainingSegment {
   return {start, end: start + word.key.length, word};
 }
 
@@ -51,8 +55,8 @@ function createSegment(word: LexiconWord, start: number): Segment {
  */
 export function findUsuallyWholeWords(
   samples: readonly Sample[],
-): Set<LexiconWord> {
-  const balances = new Map<LexiconWord, number>();
+): Set<TrainingWord> {
+  const balances = new Map<TrainingWord, number>();
   for (const sample of samples) {
     sample.lattice.forEach((words, start) => {
       for (const word of words) {
@@ -68,9 +72,7 @@ export function findUsuallyWholeWords(
       }
     });
   }
-  return new Set(
-    [...balances].filter(([, balance]) => balance > 0).map(([word]) => word),
-  );
+  return findKeysAbove(balances, 0);
 }
 
 /** Removes from the lattice of `sample` the words that its labels rule out. */
@@ -91,7 +93,7 @@ export function findAllowedWords(
       isEqual,
     );
 
-  function isLongerWordAllowed(segment: Segment): boolean {
+  function isLongerWordAllowed(segment: TrainingSegment): boolean {
     const {word} = segment;
     const relation = compareWithGoldWords(sample, segment);
     return (

@@ -1,13 +1,21 @@
 import {clamp} from 'lodash';
+import type {
+  LexiconWord,
+  TransitionCosts,
+  Variety,
+} from '../../src/text/engine/types';
 import {
-  createTransitionTable,
-  type TransitionRow,
-} from '../../src/text/engine/engineTables';
-import {segmentSentence} from '../../src/text/engine/segmentSentence';
-import type {LexiconWord, TransitionTable} from '../../src/text/engine/types';
-import type {Sample} from './samples';
+  isTrainingWord,
+  segmentSample,
+  type Sample,
+  type TrainingWord,
+} from './samples';
 import {shuffleItems} from './shuffle';
-import {segmentWithLabels, type ConstrainedSample} from './trainSegmentation';
+import {
+  getClassIndex,
+  segmentWithLabels,
+  type ConstrainedSample,
+} from './trainSegmentation';
 
 const EPOCH_COUNT = 10;
 /** A wrong word must lose by this much, or the costs are corrected. */
@@ -18,14 +26,22 @@ const CHARACTER_STEP = 2;
 /** A character's cost also competes with every word that contains it. */
 const MAX_CHARACTER_CHANGE = 15;
 const TRANSITION_STEP = 1;
+/** A common word must beat its parts by this much, to stay whole in context. */
+const COMMON_WORD_MARGIN = 20;
+
+/** A dictionary word that must stay whole when it stands alone. */
+export interface Headword extends Sample {
+  isCommon: boolean;
+}
 
 /** Returns the best split after each wrong word is made cheaper by its margin. */
 function segmentWithMargin(
-  {text, sentence, lattice, allowedLattice}: ConstrainedSample,
-  transitions: TransitionTable,
+  sample: ConstrainedSample,
+  transitions: TransitionCosts,
 ): LexiconWord[] {
-  const originalsByCopy = new Map<LexiconWord, LexiconWord>();
-  function discountWord(word: LexiconWord): LexiconWord {
+  const {sentence, lattice, allowedLattice} = sample;
+  const originalsByCopy = new Map<LexiconWord, TrainingWord>();
+  function discountWord(word: TrainingWord): TrainingWord {
     const copy = {...word, costs: {...word.costs}};
     copy.costs[sentence.variety] -=
       word.key.length > 1 ? WORD_MARGIN : CHARACTER_MARGIN;
@@ -37,25 +53,29 @@ function segmentWithMargin(
       allowedLattice[start].includes(word) ? word : discountWord(word),
     ),
   );
-  return segmentSentence(text, sentence, discountedLattice, transitions).map(
+  return segmentSample(sample, discountedLattice, transitions).map(
     ({word}) => originalsByCopy.get(word) ?? word,
   );
 }
 
 /** Lowers the cost of each headword until its parts no longer beat it. */
 function keepHeadwordsWhole(
-  headwords: readonly Sample[],
-  transitions: TransitionTable,
+  headwords: readonly Headword[],
+  transitions: TransitionCosts,
 ): void {
-  for (const {text, sentence, lattice} of headwords) {
+  for (const sample of headwords) {
+    const {text, sentence, lattice} = sample;
     const word = lattice[0].find(({key}) => key === text.key);
-    while (
-      word &&
-      word.costs[sentence.variety] !== Infinity &&
-      segmentSentence(text, sentence, lattice, transitions).length > 1
-    ) {
-      word.costs[sentence.variety] -= 2 * WORD_STEP;
+    const {variety} = sentence;
+    if (!word || word.key.length === 1 || word.costs[variety] === Infinity) {
+      continue;
     }
+    const margin = sample.isCommon ? COMMON_WORD_MARGIN : 0;
+    word.costs[variety] += margin;
+    while (segmentSample(sample, lattice, transitions).length > 1) {
+      word.costs[variety] -= WORD_STEP;
+    }
+    word.costs[variety] -= margin;
   }
 }
 
@@ -66,35 +86,45 @@ function keepHeadwordsWhole(
  */
 export function correctSplitErrors(
   samples: readonly ConstrainedSample[],
-  headwords: readonly Sample[],
-  initialRows: TransitionRow[],
-): TransitionRow[] {
-  const rows = structuredClone(initialRows);
-  const transitions = createTransitionTable(rows);
-  const initialCostsByWord = new Map<LexiconWord, LexiconWord['costs']>();
+  headwords: readonly Headword[],
+  initialTransitions: TransitionCosts,
+): TransitionCosts {
+  const transitions = initialTransitions.map(row => [...row]);
+  const initialCostsByWord = new Map<TrainingWord, TrainingWord['costs']>();
+
+  function addWordCost(
+    word: TrainingWord,
+    variety: Variety,
+    stepScale: number,
+  ): void {
+    if (word.key.length > 1) {
+      word.costs[variety] += stepScale * WORD_STEP;
+      return;
+    }
+    const initialCosts = initialCostsByWord.get(word) ?? {...word.costs};
+    initialCostsByWord.set(word, initialCosts);
+    word.costs[variety] = clamp(
+      word.costs[variety] + stepScale * CHARACTER_STEP,
+      initialCosts[variety] - MAX_CHARACTER_CHANGE,
+      initialCosts[variety] + MAX_CHARACTER_CHANGE,
+    );
+  }
 
   function addCost(
     {sentence: {variety}}: Sample,
     words: readonly LexiconWord[],
     stepScale: number,
   ): void {
-    words.forEach((word, index) => {
-      if (word.entries.length > 0 && word.key.length > 1) {
-        word.costs[variety] += stepScale * WORD_STEP;
-      } else if (word.entries.length > 0) {
-        const initialCosts = initialCostsByWord.get(word) ?? {...word.costs};
-        initialCostsByWord.set(word, initialCosts);
-        word.costs[variety] = clamp(
-          word.costs[variety] + stepScale * CHARACTER_STEP,
-          initialCosts[variety] - MAX_CHARACTER_CHANGE,
-          initialCosts[variety] + MAX_CHARACTER_CHANGE,
-        );
-      }
-      if (index > 0 && variety === 'mandarin') {
-        const [, costs] = rows[words[index - 1].classIndex];
-        costs[word.classIndex] += stepScale * TRANSITION_STEP;
-      }
-    });
+    words
+      .filter(isTrainingWord)
+      .forEach(word => addWordCost(word, variety, stepScale));
+    if (variety === 'mandarin') {
+      const classIndexes = words.map(getClassIndex);
+      classIndexes.slice(1).forEach((classIndex, index) => {
+        transitions[classIndexes[index]][classIndex] +=
+          stepScale * TRANSITION_STEP;
+      });
+    }
   }
 
   for (let epoch = 1; epoch <= EPOCH_COUNT; epoch++) {
@@ -111,5 +141,5 @@ export function correctSplitErrors(
     }
   }
   keepHeadwordsWhole(headwords, transitions);
-  return rows.map(([className, costs]) => [className, costs.map(Math.round)]);
+  return transitions.map(row => row.map(Math.round));
 }

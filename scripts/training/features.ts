@@ -1,11 +1,12 @@
-import {
-  TEMPLATES,
-  type FeatureVisitor,
-} from '../../src/text/engine/contextModel';
+import {mapKeys} from 'lodash';
+import {FULL_AMOUNT, TEMPLATES} from '../../src/text/engine/contextModel';
+import type {FeatureCollector} from '../../src/text/engine/weightTable';
 import type {Feature} from './softmax';
 
+type TemplateName = keyof typeof TEMPLATES;
+
 /** Chosen on the development splits. */
-const STRENGTHS: Record<keyof typeof TEMPLATES, number> = {
+const STRENGTHS: Record<TemplateName, number> = {
   bias: 3,
   previousWord: 1,
   nextWord: 1,
@@ -17,29 +18,28 @@ const STRENGTHS: Record<keyof typeof TEMPLATES, number> = {
   previousCharacter: 1.4,
   nextCharacter: 1.4,
   nearbyCharacter: 0.5,
-  register: 0.7,
+  isShortSentence: 0.7,
   ownTag: 3.5,
+  ownSpelling: 2,
 };
 
-const STRENGTHS_BY_INDEX = Object.fromEntries(
-  Object.entries(STRENGTHS).map(([name, strength]) => [
-    TEMPLATES[name as keyof typeof TEMPLATES],
-    strength,
-  ]),
+const STRENGTHS_BY_TEMPLATE = mapKeys(
+  STRENGTHS,
+  (_, name) => TEMPLATES[name as TemplateName],
 );
 
-export function listFeatures<Context>(
-  context: Context,
-  extractFeatures: (context: Context, visitFeature: FeatureVisitor) => void,
+/** Returns the features that `addFeatures` passes to its collector. */
+export function listFeatures(
+  addFeatures: (collector: FeatureCollector) => void,
 ): Feature[] {
   const features: Feature[] = [];
-  extractFeatures(context, (template, value, amount) =>
-    features.push({
-      template,
-      value,
-      amount,
-      strength: STRENGTHS_BY_INDEX[template],
-    }),
-  );
+  addFeatures({
+    addFeature: (id, amount, template) =>
+      features.push({
+        id,
+        amount: amount / FULL_AMOUNT,
+        strength: STRENGTHS_BY_TEMPLATE[template],
+      }),
+  });
   return features;
 }

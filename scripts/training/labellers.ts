@@ -80,19 +80,31 @@ export const labelJyutping: Labeller = (sample, context) => {
   return checkReadings(allowedReadings, sample, context, isEqualSyllable);
 };
 
-/** Traditional text shows which character each simplified one stands for. */
-export const labelTraditional: Labeller = (sample, {segments, index}) => {
-  const {start, end, word} = segments[index];
-  const spelling = sample.text.spelling.slice(start, end);
-  const entries = word.entries.filter(
-    entry => !entry.isCantonese && entry.simplified === word.key,
-  );
-  const pinyin = entries.find(entry => entry.traditional === spelling)?.pinyin;
-  return {
-    allowedLabels: listDistinct(
-      entries.filter(entry => entry.pinyin === pinyin),
-      'traditional',
-    ),
-    expectedLabels: [spelling],
+/**
+ * Traditional text shows which character each simplified one stands for. A mere
+ * variant, such as 盃 for 杯, is in `minorEntryIds` and is never a label.
+ */
+export function createTraditionalLabeller(
+  minorEntryIds: ReadonlySet<string>,
+): Labeller {
+  return (sample, {segments, index}) => {
+    const {start, end, word} = segments[index];
+    const spelling = sample.text.spelling.slice(start, end);
+    const entries = word.entries.filter(
+      entry =>
+        !entry.isCantonese &&
+        !minorEntryIds.has(entry.id) &&
+        entry.simplified === word.key,
+    );
+    const pinyin = entries.find(
+      entry => entry.traditional === spelling,
+    )?.pinyin;
+    return {
+      allowedLabels: listDistinct(
+        entries.filter(entry => entry.pinyin === pinyin),
+        'traditional',
+      ),
+      expectedLabels: [spelling],
+    };
   };
-};
+}

@@ -1,23 +1,22 @@
-import {
-  createCharacterMap,
-  createTransitionTable,
-} from '../../src/text/engine/engineTables';
-import type {
-  LexiconWord,
-  TransitionTable,
-  Variety,
-} from '../../src/text/engine/types';
+import {mapValues} from 'lodash';
+import {createCharacterMap} from '../../src/text/engine/engineTables';
+import type {Variety} from '../../src/text/engine/types';
 import {loadEntries} from '../dictionary/loadEntries';
 import type {BuiltEntry} from '../dictionary/types';
 import {buildWords} from '../engine/buildWords';
+import {createClassFinder} from '../engine/builtWord';
 import {buildCharacterRows} from '../engine/characterRows';
+import {addCount, findKeysAbove} from '../engine/counting';
+import {convertCountToCost} from '../engine/wordFrequencies';
 import {findAllowedWords, findUsuallyWholeWords} from './allowedWords';
 import type {LabelledText} from './corpus';
-import {createSampleFactory, type Sample} from './samples';
+import type {Headword} from './correctSplitErrors';
+import {createSampleFactory, type TrainingWord} from './samples';
 import {isEqualOrNeutral, type SyllableComparison} from './scoring';
 import type {TrainingSetName} from './trainingData';
-import {assignWordClasses, type ConstrainedSample} from './trainSegmentation';
+import {listClassNames, type ConstrainedSample} from './trainSegmentation';
 
+const MIN_COMMON_WORD_COUNT = 100;
 const PARTICLE_SYLLABLES = ['de5', 'le5', 'dou1'];
 /** A rare word with one of these, such as 家的 or 中都, is mostly a coincidence. */
 const FUNCTION_CHARACTER = /[的了着得都是在和与也就会要不有为中好多]/;
@@ -52,18 +51,18 @@ const SET_OPTIONS: Record<TrainingSetName, SetOptions> = {
     isSelectedForLabel: true,
   },
   ownCantonese: {variety: 'cantonese', isEqual: isEqualWithoutTone},
+  ownConverted: {variety: 'mandarin'},
   ownWords: {variety: 'mandarin', hasDictionaryWords: true},
   ownTraditional: {variety: 'mandarin'},
 };
 
 export interface TrainingState {
   /** Untrained; training changes their costs. */
-  words: LexiconWord[];
-  /** Every transition costs nothing. */
-  initialTransitions: TransitionTable;
+  words: TrainingWord[];
+  classNames: string[];
   samples: Record<TrainingSetName, ConstrainedSample[]>;
-  /** The words that must stay whole when they stand alone. */
-  headwords: Sample[];
+  headwords: Headword[];
+  minorEntryIds: Set<string>;
 }
 
 function listHeadwords(entries: readonly BuiltEntry[]): LabelledText[] {
@@ -77,19 +76,39 @@ function listHeadwords(entries: readonly BuiltEntry[]): LabelledText[] {
     .map(entry => ({text: entry.simplified}));
 }
 
+/** 一行 (a party of travellers) is mostly 一 and 行, so it may lose to them. */
+function findMostlyWrongKeys(
+  samples: readonly ConstrainedSample[],
+): Set<string> {
+  const balances = new Map<string, number>();
+  for (const {lattice, allowedLattice} of samples) {
+    lattice.forEach((words, start) =>
+      words.forEach(word =>
+        addCount(
+          balances,
+          word.key,
+          allowedLattice[start].includes(word) ? -1 : 1,
+        ),
+      ),
+    );
+  }
+  return findKeysAbove(balances, 1);
+}
+
 /** Uses the dictionary without downloads, whose words both builds have. */
-export async function prepareTraining(
+export function prepareTraining(
   sets: Record<TrainingSetName, LabelledText[]>,
-): Promise<TrainingState> {
+): TrainingState {
   const entries = loadEntries(null);
   const characterMap = createCharacterMap(buildCharacterRows(entries));
-  const words = buildWords(entries, characterMap);
-  const initialTransitions = createTransitionTable(assignWordClasses(words));
-  const createSamples = createSampleFactory(
-    words,
-    characterMap,
-    initialTransitions,
-  );
+  const builtWords = buildWords(entries, characterMap);
+  const classNames = listClassNames(builtWords);
+  const findClassIndex = createClassFinder(classNames);
+  const words = builtWords.map(word => ({
+    ...word,
+    classIndex: findClassIndex(word),
+  }));
+  const createSamples = createSampleFactory(words, characterMap);
 
   const tagsByKey = new Map(words.map(word => [word.key, word.tag]));
   const isNumberWithClassifier = (key: string): boolean =>
@@ -97,20 +116,18 @@ export async function prepareTraining(
     tagsByKey.get(key[0]) === 'num' &&
     tagsByKey.get(key[1]) === 'measure';
 
-  async function prepareSet(
-    name: TrainingSetName,
-  ): Promise<ConstrainedSample[]> {
+  function prepareSet(name: TrainingSetName): ConstrainedSample[] {
     const {
       variety,
       isEqual = isParticleKept,
       hasDictionaryWords = false,
       isSelectedForLabel = false,
     } = SET_OPTIONS[name];
-    const setSamples = await createSamples(sets[name], variety);
+    const setSamples = createSamples(sets[name], variety);
     const wholeWords = findUsuallyWholeWords(
       setSamples.filter(sample => sample.goldWords.length > 0),
     );
-    const mayJoinGoldWords = (word: LexiconWord): boolean =>
+    const mayJoinGoldWords = (word: TrainingWord): boolean =>
       !hasDictionaryWords &&
       !wholeWords.has(word) &&
       !isNumberWithClassifier(word.key);
@@ -121,19 +138,35 @@ export async function prepareTraining(
     }));
   }
 
-  const samples = {} as TrainingState['samples'];
-  for (const name of Object.keys(sets) as TrainingSetName[]) {
-    samples[name] = await prepareSet(name);
-  }
+  const samples = mapValues(sets, (_, name) =>
+    prepareSet(name as TrainingSetName),
+  );
+  const misleadingKeys = findMostlyWrongKeys(samples.ownMandarin);
+  const commonKeys = new Set(
+    words
+      .filter(
+        ({costs}) =>
+          costs.mandarin <= convertCountToCost(MIN_COMMON_WORD_COUNT),
+      )
+      .map(word => word.key),
+  );
   const headwords = [
-    ...(await createSamples(
+    ...createSamples(
       listHeadwords(entries.filter(entry => entry.variety === 'standard')),
       'mandarin',
-    )),
-    ...(await createSamples(
+    ),
+    ...createSamples(
       listHeadwords(entries.filter(entry => entry.definition !== null)),
       'cantonese',
-    )),
-  ].filter(({text}) => !isNumberWithClassifier(text.key));
-  return {words, initialTransitions, samples, headwords};
+    ),
+  ]
+    .filter(
+      ({text}) =>
+        !isNumberWithClassifier(text.key) && !misleadingKeys.has(text.key),
+    )
+    .map(sample => ({...sample, isCommon: commonKeys.has(sample.text.key)}));
+  const minorEntryIds = new Set(
+    entries.filter(entry => entry.isMinor).map(entry => String(entry.id)),
+  );
+  return {words, classNames, samples, headwords, minorEntryIds};
 }

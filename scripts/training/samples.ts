@@ -1,21 +1,29 @@
 import {countHanCharacters} from '../../src/text/engine/characterRanges';
 import {detectScript} from '../../src/text/engine/detectScript';
-import {createWordFinder} from '../../src/text/engine/lexicon';
 import {normalizeText} from '../../src/text/engine/normalizeText';
+import {segmentSentence} from '../../src/text/engine/segmentSentence';
 import type {
   CharacterMap,
-  LexiconWord,
   NormalizedText,
+  Segment,
   Sentence,
   Span,
-  TransitionTable,
+  TransitionCosts,
   Variety,
-  WordLattice,
+  WordIndex,
+  WordMatch,
 } from '../../src/text/engine/types';
 import type {Script} from '../../src/text/types';
-import {formatRecords} from '../engine/writeEngineTables';
+import type {BuiltWord} from '../engine/builtWord';
 import type {Label, LabelledText} from './corpus';
 import {listGoldWords, type SyllableComparison} from './scoring';
+
+export interface TrainingWord extends BuiltWord {
+  classIndex: number;
+}
+
+/** For each offset of a text, the words that start there, shortest first. */
+export type WordLattice = readonly (readonly TrainingWord[])[];
 
 /** A labelled text as the engine sees it. */
 export interface Sample {
@@ -31,41 +39,86 @@ export interface Sample {
 export type SampleFactory = (
   rows: readonly LabelledText[],
   variety: Variety,
-) => Promise<Sample[]>;
+) => Sample[];
 
 export function createSampleFactory(
-  words: readonly LexiconWord[],
+  words: readonly TrainingWord[],
   characterMap: CharacterMap,
-  transitions: TransitionTable,
 ): SampleFactory {
   const wordsByKey = new Map(words.map(word => [word.key, word]));
-  const records = new Map(formatRecords(words, transitions));
-  const findWords = createWordFinder(transitions, async ids =>
-    ids.map(id => records.get(id) ?? ''),
+  const prefixes = new Set(
+    words.flatMap(({key}) =>
+      key.split('').map((_, length) => key.slice(0, length)),
+    ),
   );
-  return async (rows, variety) => {
-    const samples: Sample[] = [];
-    for (const row of rows) {
-      const text = normalizeText(row.text, characterMap);
-      // Labels use original offsets, so the rare text that shrinks is skipped.
-      if (text.key.length !== row.text.length) {
-        continue;
+
+  function matchWords(key: string, start: number): TrainingWord[] {
+    const matches: TrainingWord[] = [];
+    for (
+      let end = start;
+      end < key.length && prefixes.has(key.slice(start, end));
+      end++
+    ) {
+      const word = wordsByKey.get(key.slice(start, end + 1));
+      if (word) {
+        matches.push(word);
       }
-      const sentence = {start: 0, end: text.key.length, variety};
-      const lattice = await findWords(text.key, sentence);
-      samples.push({
+    }
+    // The copy has no spare capacity, which matters for millions of arrays.
+    return matches.slice();
+  }
+
+  return (rows, variety) =>
+    rows.flatMap(row => {
+      const text = normalizeText(row.text, characterMap);
+      const {key} = text;
+      // Labels use original offsets, so the rare text that shrinks is skipped.
+      if (key.length !== row.text.length) {
+        return [];
+      }
+      return {
         text,
-        sentence,
+        sentence: {start: 0, end: key.length, variety},
         script: detectScript(row.text, characterMap),
-        lattice: lattice.map(matches =>
-          matches.map(word => wordsByKey.get(word.key) ?? word),
-        ),
+        lattice: key.split('').map((_, start) => matchWords(key, start)),
         labels: row.readings ?? [],
         goldWords: listGoldWords(row),
-      });
-    }
-    return samples;
+      };
+    });
+}
+
+/** Runs the app's segmentation on the words in `lattice`. */
+export function segmentSample(
+  {text, sentence}: Sample,
+  lattice: WordLattice,
+  transitionCosts: TransitionCosts,
+): Segment[] {
+  const wordIndex: WordIndex = {
+    matchWords: (_, start) =>
+      lattice[start].reduce<WordMatch | null>(
+        (nextMatch, {key, kind, classIndex, costs}, wordId) => {
+          const cost = costs[sentence.variety];
+          return cost === Infinity
+            ? nextMatch
+            : {
+                end: start + key.length,
+                wordId,
+                kind,
+                classIndex,
+                cost,
+                nextMatch,
+              };
+        },
+        null,
+      ),
+    getWord: (_, start, {wordId}) => lattice[start][wordId],
   };
+  return segmentSentence({text, wordIndex, transitionCosts}, sentence);
+}
+
+/** False for the words that stand for punctuation, Latin and unknown text. */
+export function isTrainingWord(word: Segment['word']): word is TrainingWord {
+  return word.entries.length > 0;
 }
 
 export function listLabels({labels}: Sample, {start, end}: Span): Label[] {

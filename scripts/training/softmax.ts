@@ -1,5 +1,8 @@
-import {computeSoftmax, WEIGHT_SCALE} from '../../src/text/engine/contextModel';
-import type {ContextModel} from '../../src/text/engine/types';
+import {computeSoftmax} from '../../src/text/engine/contextModel';
+import {
+  WEIGHT_SCALE,
+  type TrainedModel,
+} from '../../src/text/engine/weightTable';
 import {shuffleItems} from './shuffle';
 
 export interface FitOptions {
@@ -11,8 +14,7 @@ export interface FitOptions {
 }
 
 export interface Feature {
-  template: number;
-  value: string;
+  id: number;
   amount: number;
   /** Scales `amount` in training; a weaker feature is regularised more. */
   strength: number;
@@ -55,41 +57,41 @@ function updateWeight(
 
 function quantizeWeights(
   parameters: Iterable<Parameter>,
-): ContextModel['weights'] {
-  const weightsByTemplate: Map<string, number[]>[] = [];
+): TrainedModel['weights'] {
+  const weightsById = new Map<number, number[]>();
   for (const {feature, weights} of parameters) {
-    const integers = weights.map(weight =>
-      Math.round((weight - weights[0]) * feature.strength * WEIGHT_SCALE),
-    );
+    const integers = weights
+      .slice(1)
+      .map(weight =>
+        Math.round((weight - weights[0]) * feature.strength * WEIGHT_SCALE),
+      );
     if (integers.some(weight => weight !== 0)) {
-      weightsByTemplate[feature.template] ??= new Map();
-      weightsByTemplate[feature.template].set(feature.value, integers);
+      weightsById.set(feature.id, integers);
     }
   }
-  return Array.from(weightsByTemplate, weights => weights ?? new Map());
+  return weightsById;
 }
 
 /** Fits a sparse softmax classifier with FTRL-Proximal. Deterministic. */
 export function fitSoftmax(
   examples: readonly Example[],
   options: FitOptions,
-): ContextModel {
+): TrainedModel {
   const labels = [
     ...new Set([
       ...examples.map(example => example.allowedLabels[0]),
       ...examples.flatMap(example => example.expectedLabels),
     ]),
   ];
-  const parameters = new Map<string, Parameter>();
+  const parameters = new Map<number, Parameter>();
   function getParameter(feature: Feature): Parameter {
-    const name = `${feature.template} ${feature.value}`;
-    const parameter = parameters.get(name) ?? {
+    const parameter = parameters.get(feature.id) ?? {
       feature,
       weights: labels.map(() => 0),
       gradientSums: labels.map(() => 0),
       squaredGradientSums: labels.map(() => 0),
     };
-    parameters.set(name, parameter);
+    parameters.set(feature.id, parameter);
     return parameter;
   }
   const createMask = (included: string[]): number[] =>
@@ -111,9 +113,10 @@ export function fitSoftmax(
           mask,
         ),
       );
-      const actual = computeSoftmax(scores);
+      const actual = computeSoftmax(scores, 1);
       const expected = computeSoftmax(
         scores.map((score, index) => score + row.expectedMask[index]),
+        1,
       );
       labels.forEach((_, index) => {
         const error = row.weight * (actual[index] - expected[index]);

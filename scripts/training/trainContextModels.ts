@@ -1,13 +1,20 @@
 import {groupBy} from 'lodash';
 import {
-  extractWordFeatures,
+  addAdjacentFeatures,
+  addWiderFeatures,
   type WordContext,
 } from '../../src/text/engine/contextModel';
-import type {ContextModel, TransitionTable} from '../../src/text/engine/types';
+import type {
+  ContextModel,
+  Segment,
+  TransitionCosts,
+} from '../../src/text/engine/types';
+import type {TrainedModel} from '../../src/text/engine/weightTable';
 import {listFeatures} from './features';
 import type {LabelChoice, Labeller} from './labellers';
+import {segmentSample} from './samples';
 import {fitSoftmax, type FitOptions} from './softmax';
-import {segmentWithLabels, type ConstrainedSample} from './trainSegmentation';
+import type {ConstrainedSample} from './trainSegmentation';
 
 const FIT_OPTIONS: FitOptions = {
   epochCount: 15,
@@ -20,6 +27,8 @@ export interface LabelledSource {
   samples: readonly ConstrainedSample[];
   weight: number;
   labelWord: Labeller;
+  /** True if the spelling is the label, so the features must not show it. */
+  isSpellingHidden?: boolean;
 }
 
 /** An occurrence of a word whose labels rule out some choices but not all. */
@@ -29,18 +38,38 @@ export interface Occurrence extends LabelChoice {
   weight: number;
 }
 
+/**
+ * Rules out wrong words but no single character. The app sometimes splits a
+ * word such as 目的, and its characters must then be read correctly too.
+ */
+function segmentForReadings(
+  sample: ConstrainedSample,
+  transitions: TransitionCosts,
+): Segment[] {
+  const lattice = sample.lattice.map((words, start) =>
+    words.filter(
+      word =>
+        word.key.length === 1 || sample.allowedLattice[start].includes(word),
+    ),
+  );
+  return segmentSample(sample, lattice, transitions);
+}
+
 export function listOccurrences(
-  {samples, weight, labelWord}: LabelledSource,
-  transitions: TransitionTable,
+  {samples, weight, labelWord, isSpellingHidden}: LabelledSource,
+  transitions: TransitionCosts,
   tagModel: ContextModel,
 ): Occurrence[] {
   return samples.flatMap(sample =>
-    segmentWithLabels(sample, transitions).flatMap(
+    segmentForReadings(sample, transitions).flatMap(
       ({word}, index, segments) => {
         if (word.entries.length === 0) {
           return [];
         }
-        const context = {text: sample.text, segments, index, tagModel};
+        const text = isSpellingHidden
+          ? {...sample.text, spelling: sample.text.key}
+          : sample.text;
+        const context = {text, segments, index, tagModel};
         const choice = labelWord(sample, context);
         const expectedCount = choice.expectedLabels.length;
         return expectedCount > 0 && expectedCount < choice.allowedLabels.length
@@ -58,7 +87,7 @@ function isDefaultWrong({allowedLabels, expectedLabels}: LabelChoice): boolean {
 /** Trains a model for each word whose default label is sometimes wrong. */
 export function trainContextModels(
   occurrences: readonly Occurrence[],
-): [key: string, model: ContextModel][] {
+): [key: string, model: TrainedModel][] {
   const occurrencesByKey = groupBy(occurrences, 'key');
   return Object.keys(occurrencesByKey)
     .filter(key => occurrencesByKey[key].some(isDefaultWrong))
@@ -66,7 +95,10 @@ export function trainContextModels(
     .map(key => {
       const examples = occurrencesByKey[key].map(occurrence => ({
         ...occurrence,
-        features: listFeatures(occurrence.context, extractWordFeatures),
+        features: listFeatures(collector => {
+          addAdjacentFeatures(occurrence.context, collector);
+          addWiderFeatures(occurrence.context, collector);
+        }),
       }));
       return [key, fitSoftmax(examples, FIT_OPTIONS)];
     });

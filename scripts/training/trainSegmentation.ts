@@ -1,18 +1,12 @@
 import {sum, unzip} from 'lodash';
-import {
-  createTransitionTable,
-  type TransitionRow,
-} from '../../src/text/engine/engineTables';
 import {FALLBACK_TAGS} from '../../src/text/engine/fallbackWords';
-import {findClassIndex} from '../../src/text/engine/lexiconFormat';
-import {segmentSentence} from '../../src/text/engine/segmentSentence';
 import type {
   LexiconWord,
   Segment,
-  TransitionTable,
+  TransitionCosts,
   Variety,
-  WordLattice,
 } from '../../src/text/engine/types';
+import type {BuiltWord} from '../engine/builtWord';
 import {addCount} from '../engine/counting';
 import {
   convertCostToCount,
@@ -20,7 +14,14 @@ import {
   COST_SCALE,
   TOTAL_WORD_COUNT,
 } from '../engine/wordFrequencies';
-import {listLabels, type Sample} from './samples';
+import {
+  isTrainingWord,
+  listLabels,
+  segmentSample,
+  type Sample,
+  type TrainingWord,
+  type WordLattice,
+} from './samples';
 
 /** This many of the most frequent words are each a class of their own. */
 const WORD_CLASS_COUNT = 80;
@@ -40,51 +41,35 @@ export interface ConstrainedSample extends Sample {
 /** Returns the best split that agrees with the labels of `sample`. */
 export function segmentWithLabels(
   sample: ConstrainedSample,
-  transitions: TransitionTable,
+  transitions: TransitionCosts,
 ): Segment[] {
-  return segmentSentence(
-    sample.text,
-    sample.sentence,
-    sample.allowedLattice,
-    transitions,
-  );
+  return segmentSample(sample, sample.allowedLattice, transitions);
 }
 
-/** Gives each word a class and returns transitions that all cost nothing. */
-export function assignWordClasses(
-  words: readonly LexiconWord[],
-): TransitionRow[] {
+export function listClassNames(words: readonly BuiltWord[]): string[] {
   const frequentWords = words
     .toSorted((first, second) => first.costs.mandarin - second.costs.mandarin)
     .slice(0, WORD_CLASS_COUNT);
-  const classNames = [
-    ...new Set([
-      ...FALLBACK_TAGS,
-      ...words.map(word => word.tag).sort(),
-      ...frequentWords.map(word => word.key),
-    ]),
-  ];
-  const rows = classNames.map((name): TransitionRow => [
-    name,
-    classNames.map(() => 0),
-  ]);
-  const transitions = createTransitionTable(rows);
-  for (const word of words) {
-    word.classIndex = findClassIndex(transitions, word.key, word.tag);
-  }
-  return rows;
+  const tags = new Set(words.map(word => word.tag).sort());
+  return [...FALLBACK_TAGS, ...tags, ...frequentWords.map(word => word.key)];
+}
+
+export function getClassIndex(word: LexiconWord): number {
+  return isTrainingWord(word)
+    ? word.classIndex
+    : FALLBACK_TAGS.indexOf(word.key);
 }
 
 export function countWords(
   samples: readonly ConstrainedSample[],
-  transitions: TransitionTable,
-): Map<LexiconWord, number> {
-  const counts = new Map<LexiconWord, number>();
+  transitions: TransitionCosts,
+): Map<TrainingWord, number> {
+  const counts = new Map<TrainingWord, number>();
   for (const sample of samples) {
     for (const segment of segmentWithLabels(sample, transitions)) {
       const isSkewed =
         sample.isSelectedForLabel && listLabels(sample, segment).length > 0;
-      if (segment.word.entries.length > 0 && !isSkewed) {
+      if (isTrainingWord(segment.word) && !isSkewed) {
         addCount(counts, segment.word);
       }
     }
@@ -94,10 +79,10 @@ export function countWords(
 
 /** Moves the cost of each word towards its frequency in `samples`. */
 export function correctWordCosts(
-  words: readonly LexiconWord[],
+  words: readonly TrainingWord[],
   samples: readonly ConstrainedSample[],
   variety: Variety,
-  transitions: TransitionTable,
+  transitions: TransitionCosts,
 ): void {
   const counts = countWords(samples, transitions);
   const scale = TOTAL_WORD_COUNT / sum([...counts.values()]);
@@ -121,25 +106,24 @@ export function correctWordCosts(
 /** A transition costs the negative pointwise mutual information of its classes. */
 export function estimateTransitions(
   samples: readonly ConstrainedSample[],
-  transitions: TransitionTable,
-): TransitionRow[] {
-  const pairCounts = transitions.costs.map(row => row.map(() => 0));
+  transitions: TransitionCosts,
+): TransitionCosts {
+  const pairCounts = transitions.map(row => row.map(() => 0));
   for (const sample of samples) {
     const segments = segmentWithLabels(sample, transitions);
     segments.slice(1).forEach(({word}, index) => {
-      pairCounts[segments[index].word.classIndex][word.classIndex]++;
+      pairCounts[getClassIndex(segments[index].word)][getClassIndex(word)]++;
     });
   }
   const rowCounts = pairCounts.map(sum);
   const columnCounts = unzip(pairCounts).map(sum);
   const totalCount = sum(rowCounts);
-  return [...transitions.classIndexes].map(([className, row]) => [
-    className,
-    pairCounts[row].map((observed, column) => {
+  return pairCounts.map((counts, row) =>
+    counts.map((observed, column) => {
       const expected = (rowCounts[row] * columnCounts[column]) / totalCount;
       const ratio =
         (expected + TRANSITION_SMOOTHING) / (observed + TRANSITION_SMOOTHING);
       return Math.round(TRANSITION_WEIGHT * COST_SCALE * Math.log(ratio));
     }),
-  ]);
+  );
 }

@@ -1,7 +1,9 @@
-import {extractSyntaxFeatures} from '../../src/text/engine/contextModel';
-import type {ContextModel, TransitionTable} from '../../src/text/engine/types';
+import {addSyntaxFeatures} from '../../src/text/engine/contextModel';
+import type {TransitionCosts} from '../../src/text/engine/types';
+import type {TrainedModel} from '../../src/text/engine/weightTable';
 import {addCount} from '../engine/counting';
 import {listFeatures} from './features';
+import {isTrainingWord} from './samples';
 import {shuffleItems} from './shuffle';
 import {fitSoftmax, type Example, type FitOptions} from './softmax';
 import {segmentWithLabels, type ConstrainedSample} from './trainSegmentation';
@@ -38,13 +40,17 @@ const LONGER_WORD_SAMPLING = {maxCount: 3, weight: 0.3};
 function listExamples(
   samples: readonly ConstrainedSample[],
   sourceWeight: number,
-  transitions: TransitionTable,
+  transitions: TransitionCosts,
 ): Example[] {
   const allowedLabels = [...new Set(Object.values(LABELS_BY_TAG))];
   const occurrenceCounts = new Map<string, number>();
   return shuffleItems(samples, 1).flatMap(sample =>
     segmentWithLabels(sample, transitions).flatMap(
-      ({word: {key, tag}}, index, segments) => {
+      ({word}, index, segments) => {
+        if (!isTrainingWord(word)) {
+          return [];
+        }
+        const {key, tag} = word;
         const {maxCount, weight} =
           key.length === 1 ? CHARACTER_SAMPLING : LONGER_WORD_SAMPLING;
         if (!(tag in LABELS_BY_TAG) || occurrenceCounts.get(key) === maxCount) {
@@ -52,7 +58,9 @@ function listExamples(
         }
         addCount(occurrenceCounts, key);
         return {
-          features: listFeatures({segments, index}, extractSyntaxFeatures),
+          features: listFeatures(collector =>
+            addSyntaxFeatures({segments, index}, collector),
+          ),
           allowedLabels,
           expectedLabels: [LABELS_BY_TAG[tag]],
           weight: sourceWeight * weight,
@@ -65,8 +73,8 @@ function listExamples(
 /** Learns to predict a word's part of speech from its neighbours alone. */
 export function trainTagModel(
   sources: readonly {samples: readonly ConstrainedSample[]; weight: number}[],
-  transitions: TransitionTable,
-): ContextModel {
+  transitions: TransitionCosts,
+): TrainedModel {
   return fitSoftmax(
     sources.flatMap(({samples, weight}) =>
       listExamples(samples, weight, transitions),

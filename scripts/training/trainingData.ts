@@ -3,8 +3,8 @@ import {readCorpus, readSentences, type LabelledText} from './corpus';
 
 /** Speakers say 这 as zhei4, and the transcripts give particles full tones. */
 const UNRELIABLE_SPOKEN_CHARACTER = /[这谁过啊]/;
-/** These share a key with another character only in traditional text. */
-const MERGED_CHARACTER = /[着著幺么]/;
+/** Each has a traditional form with several readings of its own, such as 繫. */
+const MERGED_CHARACTER = /[着著幺么系干乾借藉]/;
 
 /** HKCanCor's spellings that other writers use for another word, by reading. */
 const CORPUS_ONLY_SPELLINGS: Record<string, string> = {
@@ -29,6 +29,7 @@ export type TrainingSetName =
   | 'hkcancorWords'
   | 'ownMandarin'
   | 'ownCantonese'
+  | 'ownConverted'
   | 'ownWords'
   | 'ownTraditional';
 
@@ -98,6 +99,9 @@ export function readTrainingSets(
     hkcancorWords,
     ownMandarin,
     ownCantonese: readSentences('cantonese').training,
+    ownConverted: ownMandarin.map(({text}) => ({
+      text: convertToTraditional(text),
+    })),
     ownWords: readSentences('words').training,
     ownTraditional: readSentences('traditional').training,
   };

@@ -1,43 +1,23 @@
 import type {SqlDatabase} from '../services/types';
-import {
-  createCharacterMap,
-  createTransitionTable,
-  type EngineTables,
-} from '../text/engine/engineTables';
-import {createWordFinder, type Lexicon} from '../text/engine/lexicon';
-import {parseModel} from '../text/engine/lexiconFormat';
+import type {EngineTables} from '../text/engine/engineTables';
+import type {PageRow} from '../text/engine/lexicon';
 
-const RECORD_SEPARATOR = '\x1e';
+const PAGES_QUERY = `
+  SELECT code_unit AS codeUnit, page FROM lexicon
+  WHERE code_unit IN (SELECT value FROM json_each(?))`;
 
-/** One row of joined text is much cheaper to read than a row for each id. */
-const SELECT_RECORDS = `
-  SELECT group_concat(
-    ifnull((SELECT record FROM lexicon WHERE id = value), ''), ? ORDER BY key
-  ) AS records FROM json_each(?)`;
-
-async function loadRecords(
+export async function readEngineTables(
   database: SqlDatabase,
-  recordIds: number[],
-): Promise<string[]> {
-  const [{records}] = await database.queryRows<{records: string}>(
-    SELECT_RECORDS,
-    [RECORD_SEPARATOR, JSON.stringify(recordIds)],
-  );
-  return records.split(RECORD_SEPARATOR);
-}
-
-export async function openLexicon(database: SqlDatabase): Promise<Lexicon> {
+): Promise<EngineTables> {
   const [{json}] = await database.queryRows<{json: string}>(
     'SELECT json FROM engine_tables',
   );
-  const tables: EngineTables = JSON.parse(json);
-  const transitions = createTransitionTable(tables.transitionRows);
-  return {
-    characterMap: createCharacterMap(tables.characterRows),
-    transitions,
-    tagModel: parseModel(tables.tagModel),
-    findWords: createWordFinder(transitions, recordIds =>
-      loadRecords(database, recordIds),
-    ),
-  };
+  return JSON.parse(json);
+}
+
+export function readPages(
+  database: SqlDatabase,
+  codeUnits: readonly number[],
+): Promise<PageRow[]> {
+  return database.queryRows<PageRow>(PAGES_QUERY, [JSON.stringify(codeUnits)]);
 }

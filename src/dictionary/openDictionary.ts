@@ -1,9 +1,10 @@
 import type {SqlDatabase} from '../services/types';
 import {annotateText} from '../text/engine/annotateText';
 import {findWordParts} from '../text/engine/findWordParts';
+import {createLexicon} from '../text/engine/lexicon';
 import {normalizeWithoutWhitespace} from '../text/engine/normalizeText';
 import {getEntries, listSources} from './entryQueries';
-import {openLexicon} from './lexiconQueries';
+import {readEngineTables, readPages} from './lexiconQueries';
 import type {Dictionary} from './types';
 
 async function readVersion(database: SqlDatabase): Promise<string> {
@@ -23,7 +24,9 @@ export async function openDictionary(
 ): Promise<Dictionary> {
   await database.queryRows('PRAGMA query_only = ON');
   const version = await readVersion(database);
-  const lexicon = await openLexicon(database);
+  const lexicon = createLexicon(await readEngineTables(database), codeUnits =>
+    readPages(database, codeUnits),
+  );
   return {
     version,
     annotateText: (text, pronunciation) =>

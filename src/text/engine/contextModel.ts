@@ -1,6 +1,8 @@
 import {isHan} from './characterRanges';
 import {PUNCTUATION_WORD} from './fallbackWords';
+import {combineHashes} from './featureHash';
 import type {ContextModel, LexiconWord, NormalizedText, Segment} from './types';
+import {LabelScorer, WEIGHT_SCALE, type FeatureCollector} from './weightTable';
 
 /** One occurrence of a word: `segments[index]`. */
 export interface WordPosition {
@@ -13,7 +15,7 @@ export interface WordContext extends WordPosition {
   tagModel: ContextModel;
 }
 
-/** The committed weights use these indexes, so a change needs retraining. */
+/** The committed weights depend on the features, so a change needs retraining. */
 export const TEMPLATES = {
   bias: 0,
   previousWord: 1,
@@ -26,24 +28,31 @@ export const TEMPLATES = {
   previousCharacter: 8,
   nextCharacter: 9,
   nearbyCharacter: 10,
-  register: 11,
+  isShortSentence: 11,
   ownTag: 12,
+  ownSpelling: 13,
 } as const;
 
+/** Feature amounts are integer percentages. */
+export const FULL_AMOUNT = 100;
+/** The score that multiplies a label's odds by e. */
+const SCORE_SCALE = FULL_AMOUNT * WEIGHT_SCALE;
+/** With this lead from the adjacent words, the wider context is not read. */
+const DECISIVE_LEAD = 4 * SCORE_SCALE;
 /** How many characters on each side count as being near a word. */
 const WINDOW_LENGTH = 6;
 /** Longer sentences are seldom conversation. */
 const MAX_SHORT_SENTENCE_LENGTH = 16;
+/** Subtracted so that the tag features average zero and can be left out. */
+const MEAN_ROOT_PROBABILITY = 0.25;
 
-export type FeatureVisitor = (
+function addFeature(
+  collector: FeatureCollector,
   template: number,
-  value: string,
-  amount: number,
-) => void;
-type FeatureExtractor = (
-  context: WordContext,
-  visitFeature: FeatureVisitor,
-) => void;
+  value: number,
+): void {
+  collector.addFeature(combineHashes(template, value), FULL_AMOUNT, template);
+}
 
 function getNeighbor(
   {segments, index}: WordPosition,
@@ -55,103 +64,139 @@ function getNeighbor(
     : PUNCTUATION_WORD;
 }
 
-function computeScores(
-  {labels, weights}: ContextModel,
-  context: WordContext,
-  extractFeatures: FeatureExtractor,
-): number[] {
-  const scores = labels.map(() => 0);
-  extractFeatures(context, (template, value, amount) => {
-    const labelWeights = weights[template]?.get(value);
-    if (labelWeights) {
-      for (let index = 0; index < scores.length; index++) {
-        scores[index] += amount * labelWeights[index];
-      }
+function addCharacter(
+  {text, segments}: WordContext,
+  collector: FeatureCollector,
+  template: number,
+  offset: number,
+): void {
+  if (
+    offset >= segments[0].start &&
+    offset < segments[segments.length - 1].end
+  ) {
+    const codeUnit = text.key.charCodeAt(offset);
+    if (isHan(codeUnit)) {
+      addFeature(collector, template, codeUnit);
     }
-  });
-  return scores;
+  }
 }
 
-/** Weights are integers, in units of 1 / WEIGHT_SCALE. */
-export const WEIGHT_SCALE = 8;
-
-export function computeSoftmax(scores: readonly number[]): number[] {
+export function computeSoftmax(
+  scores: readonly number[],
+  scale: number,
+): number[] {
   const maxScore = Math.max(...scores);
-  const powers = scores.map(score => Math.exp(score - maxScore));
-  const total = powers.reduce((sum, power) => sum + power, 0);
-  return powers.map(power => power / total);
+  const probabilities: number[] = [];
+  let total = 0;
+  for (let index = 0; index < scores.length; index++) {
+    probabilities[index] = Math.exp((scores[index] - maxScore) / scale);
+    total += probabilities[index];
+  }
+  for (let index = 0; index < scores.length; index++) {
+    probabilities[index] /= total;
+  }
+  return probabilities;
 }
 
 /** The features that show which part of speech fits a position. */
-export function extractSyntaxFeatures(
-  context: WordPosition,
-  visitFeature: FeatureVisitor,
+export function addSyntaxFeatures(
+  position: WordPosition,
+  collector: FeatureCollector,
 ): void {
-  const previous = getNeighbor(context, -1);
-  const next = getNeighbor(context, 1);
-  visitFeature(TEMPLATES.bias, '', 1);
-  visitFeature(TEMPLATES.previousWord, previous.key, 1);
-  visitFeature(TEMPLATES.nextWord, next.key, 1);
-  visitFeature(TEMPLATES.previousTag, previous.tag, 1);
-  visitFeature(TEMPLATES.nextTag, next.tag, 1);
-  visitFeature(TEMPLATES.surroundingTags, `${previous.tag}+${next.tag}`, 1);
-  visitFeature(
-    TEMPLATES.previousTags,
-    `${getNeighbor(context, -2).tag}+${previous.tag}`,
-    1,
+  const previous = getNeighbor(position, -1);
+  const next = getNeighbor(position, 1);
+  const beforePrevious = getNeighbor(position, -2);
+  const afterNext = getNeighbor(position, 2);
+  addFeature(collector, TEMPLATES.bias, 0);
+  addFeature(collector, TEMPLATES.previousWord, previous.keyHash);
+  addFeature(collector, TEMPLATES.nextWord, next.keyHash);
+  addFeature(collector, TEMPLATES.previousTag, previous.tagHash);
+  addFeature(collector, TEMPLATES.nextTag, next.tagHash);
+  addFeature(
+    collector,
+    TEMPLATES.surroundingTags,
+    combineHashes(previous.tagHash, next.tagHash),
   );
-  visitFeature(
+  addFeature(
+    collector,
+    TEMPLATES.previousTags,
+    combineHashes(beforePrevious.tagHash, previous.tagHash),
+  );
+  addFeature(
+    collector,
     TEMPLATES.nextTags,
-    `${next.tag}+${getNeighbor(context, 2).tag}`,
-    1,
+    combineHashes(next.tagHash, afterNext.tagHash),
+  );
+}
+
+export function addAdjacentFeatures(
+  context: WordContext,
+  collector: FeatureCollector,
+): void {
+  const {text, segments, index} = context;
+  const {start, end} = segments[index];
+  const sentenceLength = segments[segments.length - 1].end - segments[0].start;
+  const spellingUnit = text.spelling.charCodeAt(start);
+  if (spellingUnit !== text.key.charCodeAt(start)) {
+    addFeature(collector, TEMPLATES.ownSpelling, spellingUnit);
+  }
+  addSyntaxFeatures(context, collector);
+  addCharacter(context, collector, TEMPLATES.previousCharacter, start - 1);
+  addCharacter(context, collector, TEMPLATES.nextCharacter, end);
+  addFeature(
+    collector,
+    TEMPLATES.isShortSentence,
+    sentenceLength <= MAX_SHORT_SENTENCE_LENGTH ? 1 : 0,
   );
 }
 
 /**
- * The features of a word's own model. The shared tag model passes on what all
- * words teach about syntax: 种 is zhong4 wherever a verb fits.
+ * The nearby characters, and the parts of speech that fit. The shared tag model
+ * passes on what all words teach about syntax: 种 is zhong4 where a verb fits.
  */
-export function extractWordFeatures(
+export function addWiderFeatures(
   context: WordContext,
-  visitFeature: FeatureVisitor,
+  collector: FeatureCollector,
 ): void {
-  const {
-    text: {key},
-    segments,
-    index,
-    tagModel,
-  } = context;
-  const {start, end} = segments[index];
-  const sentenceStart = segments[0].start;
-  const sentenceEnd = segments[segments.length - 1].end;
-  const visitCharacter = (template: number, offset: number): void => {
-    if (
-      offset >= sentenceStart &&
-      offset < sentenceEnd &&
-      isHan(key.charCodeAt(offset))
-    ) {
-      visitFeature(template, key[offset], 1);
-    }
-  };
-
-  extractSyntaxFeatures(context, visitFeature);
-  visitCharacter(TEMPLATES.previousCharacter, start - 1);
-  visitCharacter(TEMPLATES.nextCharacter, end);
+  const {start, end} = context.segments[context.index];
   for (let distance = 0; distance < WINDOW_LENGTH; distance++) {
-    visitCharacter(TEMPLATES.nearbyCharacter, start - 1 - distance);
-    visitCharacter(TEMPLATES.nearbyCharacter, end + distance);
+    addCharacter(
+      context,
+      collector,
+      TEMPLATES.nearbyCharacter,
+      start - 1 - distance,
+    );
+    addCharacter(context, collector, TEMPLATES.nearbyCharacter, end + distance);
   }
-  const isShort = sentenceEnd - sentenceStart <= MAX_SHORT_SENTENCE_LENGTH;
-  visitFeature(TEMPLATES.register, isShort ? 'short' : 'long', 1);
-  const tagScores = computeScores(tagModel, context, extractSyntaxFeatures);
-  computeSoftmax(tagScores.map(score => score / WEIGHT_SCALE)).forEach(
-    (probability, tagIndex) =>
-      visitFeature(
+  const tagScorer = new LabelScorer(context.tagModel);
+  addSyntaxFeatures(context, tagScorer);
+  computeSoftmax(tagScorer.scores, SCORE_SCALE).forEach(
+    (probability, tagIndex) => {
+      const amount = Math.sqrt(probability) - MEAN_ROOT_PROBABILITY;
+      collector.addFeature(
+        combineHashes(TEMPLATES.ownTag, tagIndex),
+        Math.floor(FULL_AMOUNT * amount),
         TEMPLATES.ownTag,
-        tagModel.labels[tagIndex],
-        Math.sqrt(probability),
-      ),
+      );
+    },
   );
+}
+
+/** Returns the index of the highest score but that at `excludedIndex`, or -1. */
+function findBestIndex(
+  scores: readonly number[],
+  excludedIndex: number,
+): number {
+  let bestIndex = -1;
+  for (let index = 0; index < scores.length; index++) {
+    if (
+      index !== excludedIndex &&
+      (bestIndex < 0 || scores[index] > scores[bestIndex])
+    ) {
+      bestIndex = index;
+    }
+  }
+  return bestIndex;
 }
 
 /** Returns the best label that `isAllowed` accepts, or null if there is none. */
@@ -160,14 +205,27 @@ export function predictLabel(
   context: WordContext,
   isAllowed: (label: string) => boolean,
 ): string | null {
-  const scores = computeScores(model, context, extractWordFeatures);
+  const {labels} = model;
+  const scorer = new LabelScorer(model);
+  const {scores} = scorer;
+  addAdjacentFeatures(context, scorer);
+  const firstIndex = findBestIndex(scores, -1);
+  const secondIndex = findBestIndex(scores, firstIndex);
+  const isDecisive =
+    secondIndex < 0 ||
+    scores[firstIndex] - scores[secondIndex] >= DECISIVE_LEAD;
+  if (isDecisive && isAllowed(labels[firstIndex])) {
+    return labels[firstIndex];
+  }
+
+  addWiderFeatures(context, scorer);
   let bestLabel: string | null = null;
   let bestScore = -Infinity;
-  model.labels.forEach((label, index) => {
-    if (scores[index] > bestScore && isAllowed(label)) {
-      bestLabel = label;
+  for (let index = 0; index < labels.length; index++) {
+    if (scores[index] > bestScore && isAllowed(labels[index])) {
+      bestLabel = labels[index];
       bestScore = scores[index];
     }
-  });
+  }
   return bestLabel;
 }

@@ -13,7 +13,7 @@ export function detectScript(
   let simplifiedCount = 0;
   let traditionalCount = 0;
   for (let offset = 0; offset < text.length; offset++) {
-    const script = characterMap.get(getCodePoint(text, offset))?.script;
+    const script = characterMap[getCodePoint(text, offset)]?.script;
     if (script === 'simplified') {
       simplifiedCount++;
     } else if (script === 'traditional') {

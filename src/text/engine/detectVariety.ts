@@ -1,7 +1,8 @@
 import type {Pronunciation} from '../types';
 import {countHanCharacters} from './characterRanges';
+import {getMatchSpan} from './matchSpan';
 import type {Sentence, Variety} from './types';
-import {CANTONESE_MARKER, MANDARIN_MARKER} from './varietyMarkers';
+import {measureCantoneseLead} from './varietyMarkers';
 
 /** Written Cantonese does not run this long without a marker. */
 const MAX_AMBIGUOUS_HAN_COUNT = 40;
@@ -15,12 +16,6 @@ export interface VarietyDetection {
   /** Covers the whole text, in order. */
   sentences: Sentence[];
   assumedPronunciation: Pronunciation | null;
-}
-
-/** Returns the count of Cantonese markers minus the count of Mandarin ones. */
-function measureCantoneseLead(key: string): number {
-  const cantoneseCount = key.match(CANTONESE_MARKER)?.length ?? 0;
-  return cantoneseCount - (key.match(MANDARIN_MARKER)?.length ?? 0);
 }
 
 function detectTextVariety(key: string, cantoneseLead: number): Variety | null {
@@ -48,14 +43,13 @@ export function detectVariety(
   key: string,
   pronunciation: Pronunciation,
 ): VarietyDetection {
-  const sentenceKeys = key.match(SENTENCE)?.filter(Boolean) ?? [];
-  const leads = sentenceKeys.map(measureCantoneseLead);
+  const spans = [...key.matchAll(SENTENCE)]
+    .map(getMatchSpan)
+    .filter(({start, end}) => start < end);
+  const leads = spans.map(span => measureCantoneseLead(key, span));
   const totalLead = leads.reduce((sum, lead) => sum + lead, 0);
   const textVariety = detectTextVariety(key, totalLead);
-  let end = 0;
-  const sentences = sentenceKeys.map((sentenceKey, index) => {
-    const start = end;
-    end += sentenceKey.length;
+  const sentences = spans.map(({start, end}, index) => {
     const variety =
       detectSentenceVariety(leads[index]) ?? textVariety ?? pronunciation;
     return {start, end, variety};

@@ -1,5 +1,13 @@
 import {getCodePoint} from './characterRanges';
-import type {CharacterForm, CharacterMap, TransitionTable} from './types';
+import type {
+  CharacterForm,
+  CharacterMap,
+  ContextModel,
+  TransitionCosts,
+} from './types';
+
+/** Planes 0 to 2. A flat array of this length is much faster than a Map. */
+const MAPPED_CODE_POINT_COUNT = 0x30000;
 
 export type CharacterRow = [
   character: string,
@@ -8,33 +16,25 @@ export type CharacterRow = [
   script: CharacterForm['script'],
 ];
 
-/** A word class and the cost of each class that may follow it. */
-export type TransitionRow = [className: string, costs: number[]];
-
 /** The small tables that the engine keeps in memory, as they are stored. */
 export interface EngineTables {
   characterRows: CharacterRow[];
-  transitionRows: TransitionRow[];
-  tagModel: string;
+  transitionCosts: TransitionCosts;
+  /** Predicts which part of speech fits a position in a sentence. */
+  tagModel: ContextModel;
+  /** Lexicon pages refer to these by index. */
+  classNames: string[];
+  syllables: string[];
 }
 
 export function createCharacterMap(
   rows: readonly CharacterRow[],
 ): CharacterMap {
-  return new Map(
-    rows.map(([character, spelling, key, script]) => [
-      getCodePoint(character, 0),
-      {spelling, key, script},
-    ]),
-  );
-}
-
-export function createTransitionTable(
-  rows: readonly TransitionRow[],
-): TransitionTable {
-  return {
-    classNames: rows.map(([className]) => className),
-    classIndexes: new Map(rows.map(([className], index) => [className, index])),
-    costs: rows.map(([, costs]) => costs),
-  };
+  const characterMap = new Array<CharacterForm | undefined>(
+    MAPPED_CODE_POINT_COUNT,
+  ).fill(undefined);
+  for (const [character, spelling, key, script] of rows) {
+    characterMap[getCodePoint(character, 0)] = {spelling, key, script};
+  }
+  return characterMap;
 }

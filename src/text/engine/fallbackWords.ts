@@ -1,29 +1,76 @@
-import type {LexiconWord} from './types';
+import {
+  countCodeUnits,
+  getCodePoint,
+  isAlphanumeric,
+  isDigit,
+  isHan,
+} from './characterRanges';
+import {hashText} from './featureHash';
+import {NO_MODELS, WORD_KINDS} from './lexiconPage';
+import type {LexiconWord, WordMatch} from './types';
 
-/** The first classes of every transition table, in index order. */
-export const FALLBACK_TAGS = ['unknown', 'punct', 'num', 'latin'] as const;
+/** The classes of text that the dictionary does not have. They come first. */
+export const FALLBACK_TAGS = ['unknown', 'punct', 'digits', 'latin'];
+const FALLBACK_COSTS = [180, 20, 40, 100];
 
-/** Creates the word that stands for text which the dictionary does not have. */
-function createFallbackWord(
-  tag: (typeof FALLBACK_TAGS)[number],
-  cost: number,
-): LexiconWord {
+const UNKNOWN_HAN_CLASS = FALLBACK_TAGS.indexOf('unknown');
+export const PUNCTUATION_CLASS = FALLBACK_TAGS.indexOf('punct');
+const DIGITS_CLASS = FALLBACK_TAGS.indexOf('digits');
+const LATIN_CLASS = FALLBACK_TAGS.indexOf('latin');
+
+const FALLBACK_WORDS = FALLBACK_TAGS.map((tag): LexiconWord => ({
+  key: tag,
+  keyHash: hashText(tag),
+  // To its neighbours, 3 is a numeral like 三.
+  tagHash: hashText(tag === 'digits' ? 'num' : tag),
+  frequencyBand: 3,
+  entries: [],
+  entryIds: [],
+  models: NO_MODELS,
+  cachedCandidates: null,
+}));
+
+export const UNKNOWN_HAN_WORD = FALLBACK_WORDS[UNKNOWN_HAN_CLASS];
+export const PUNCTUATION_WORD = FALLBACK_WORDS[PUNCTUATION_CLASS];
+
+/**
+ * Unless `matches` has the character at `start` as a word, adds a match for it,
+ * or for the Latin word or number that it begins.
+ */
+export function addFallbackMatch(
+  matches: WordMatch | null,
+  key: string,
+  start: number,
+  maxEnd: number,
+): WordMatch {
+  const codePoint = getCodePoint(key, start);
+  let end = start + 1 < maxEnd ? start + countCodeUnits(codePoint) : maxEnd;
+  for (let match = matches; matches && match; match = match.nextMatch) {
+    if (match.end === end) {
+      return matches;
+    }
+  }
+  let classIndex = isHan(codePoint) ? UNKNOWN_HAN_CLASS : PUNCTUATION_CLASS;
+  if (isAlphanumeric(codePoint)) {
+    classIndex = isDigit(codePoint) ? DIGITS_CLASS : LATIN_CLASS;
+    while (end < maxEnd && isAlphanumeric(key.charCodeAt(end))) {
+      end++;
+    }
+  }
   return {
-    key: tag,
-    costs: {mandarin: cost, cantonese: cost},
-    tag,
-    classIndex: FALLBACK_TAGS.indexOf(tag),
-    frequencyBand: 3,
-    entries: [],
-    entryIds: [],
-    models: {},
+    end,
+    wordId: 0,
+    kind: WORD_KINDS.plain,
+    classIndex,
+    cost: FALLBACK_COSTS[classIndex],
+    nextMatch: matches,
   };
 }
 
-export const UNKNOWN_HAN_WORD = createFallbackWord('unknown', 180);
-export const PUNCTUATION_WORD = createFallbackWord('punct', 20);
-export const NUMBER_WORD = createFallbackWord('num', 40);
-export const LATIN_WORD = createFallbackWord('latin', 100);
+/** Returns null if `match` is a word of the lexicon. */
+export function getFallbackWord({classIndex}: WordMatch): LexiconWord | null {
+  return classIndex < FALLBACK_WORDS.length ? FALLBACK_WORDS[classIndex] : null;
+}
 
 export function isChineseWord(word: LexiconWord): boolean {
   return word.entries.length > 0 || word === UNKNOWN_HAN_WORD;

@@ -3,32 +3,36 @@ import {countHanCharacters, getCodePoint, isHan} from './characterRanges';
 import {detectScript} from './detectScript';
 import {UNKNOWN_HAN_WORD} from './fallbackWords';
 import type {Lexicon} from './lexicon';
+import {WORD_KINDS} from './lexiconPage';
 import {getOriginalSpan, normalizeWithoutWhitespace} from './normalizeText';
 import {preferEntries, preferSpelling} from './selectEntry';
 import {createWordToken} from './tokenList';
-import type {LexiconEntry, Segment, Span, WordLattice} from './types';
+import type {LexiconEntry, Segment, Span, WordIndex} from './types';
 
-/** Lists the shorter words in `key` and then its Han characters. */
-function listParts(key: string, lattice: WordLattice): Segment[] {
-  const shorterWords: Segment[] = [];
-  const characters: Segment[] = [];
-  let start = 0;
-  for (const character of key) {
-    let characterWord = UNKNOWN_HAN_WORD;
-    for (const word of lattice[start]) {
-      if (word.key === character) {
-        characterWord = word;
-      } else if (word.key !== key && word.entries.length > 0) {
-        shorterWords.push({start, end: start + word.key.length, word});
+/** Lists every word in `key`, and each Han character that is not one. */
+function listSegments(key: string, wordIndex: WordIndex): Segment[] {
+  // Cantonese has every word that Mandarin has.
+  const sentence = {start: 0, end: key.length, variety: 'cantonese'} as const;
+  return [...key.matchAll(/./gu)].flatMap(({0: character, index: start}) => {
+    const end = start + character.length;
+    const segments: Segment[] = [];
+    for (
+      let match = wordIndex.matchWords(key, start, sentence);
+      match;
+      match = match.nextMatch
+    ) {
+      if (match.kind !== WORD_KINDS.compound) {
+        segments.unshift({
+          start,
+          end: match.end,
+          word: wordIndex.getWord(key, start, match),
+        });
       }
     }
-    const end = start + character.length;
-    if (character !== key && isHan(getCodePoint(character, 0))) {
-      characters.push({start, end, word: characterWord});
-    }
-    start = end;
-  }
-  return [...shorterWords, ...characters];
+    return segments[0]?.end !== end && isHan(getCodePoint(key, start))
+      ? [{start, end, word: UNKNOWN_HAN_WORD}, ...segments]
+      : segments;
+  });
 }
 
 /** Returns the syllables that `span` of `key` has in `reading`. */
@@ -58,17 +62,31 @@ export async function findWordParts(
   const text = normalizeWithoutWhitespace(surface, lexicon.characterMap);
   const {key, spelling} = text;
   const script = detectScript(surface, lexicon.characterMap);
-  const lattice = await lexicon.findWords(key, {start: 0, end: key.length});
-  const wholeEntry = lattice[0]
-    ?.flatMap(word => word.entries)
+  const wordIndex = await lexicon.loadWordIndex(key, {
+    start: 0,
+    end: key.length,
+  });
+  const segments = listSegments(key, wordIndex);
+  const wholeEntry = segments
+    .flatMap(({word}) => word.entries)
     .find(entry => entry.id === token.entryIds[0]);
+  const isCantonese = wholeEntry?.isCantonese ?? false;
+  const parts = segments.filter(({start, end}) => end - start < key.length);
+  const characters = parts.filter(
+    ({start, end}) => [...key.slice(start, end)].length === 1,
+  );
+  const shorterWords = parts.filter(
+    part =>
+      !characters.includes(part) &&
+      (isCantonese || !part.word.entries[0].isCantonese),
+  );
 
-  return listParts(key, lattice).map(part => {
+  return [...shorterWords, ...characters].map(part => {
     const {start, end, word} = part;
     const pinyin = sliceReading(token.pinyin, key, part);
     const jyutping = sliceReading(token.jyutping, key, part);
     const preferences: ((entry: LexiconEntry) => boolean)[] = [
-      entry => entry.isCantonese === Boolean(wholeEntry?.isCantonese),
+      entry => entry.isCantonese === isCantonese,
       entry => entry.pinyin === pinyin,
       entry => removeTones(entry.pinyin) === removeTones(pinyin),
       entry => entry.traditional === wholeEntry?.traditional.slice(start, end),

@@ -1,18 +1,14 @@
+import {getMatchSpan} from './matchSpan';
 import type {Span} from './types';
 
-const SPACE = '[ \\u00a0\\u2002-\\u200a\\u202f\\u3000]';
-const HAN = '\\p{Script=Han}';
-
-const LINE_WITH_SPACE = new RegExp(`^.*${SPACE}.*$`, 'gm');
-const INNER_SPACES = new RegExp(`(?<=\\S)${SPACE}+(?=\\S)`, 'g');
-const ADJACENT_HAN = new RegExp(`${HAN}{2}`, 'u');
-const SPACES_BETWEEN_HAN = new RegExp(`${HAN}(${SPACE}{1,3})(?=${HAN})`, 'gu');
-/** Fewer than five single characters in a row also occur in word-spaced text. */
-const SPACED_RUN = new RegExp(
-  `(?<!${HAN})${HAN}(?:${SPACE}${HAN}){4,}(?!${HAN})|` +
-    `(?<!${HAN}${SPACE}?)${HAN}(?:${SPACE}${HAN}){2,}(?!${SPACE}?${HAN})`,
-  'gu',
-);
+const LINE = /.+/g;
+const SPACE = /\p{Zs}/u;
+const INNER_SPACES = /(?<=\S)\p{Zs}+(?=\S)/gu;
+const ADJACENT_HAN = /\p{Script=Han}{2}/u;
+const SPACES_BETWEEN_HAN = /\p{Script=Han}(\p{Zs}{1,3})(?=\p{Script=Han})/gu;
+/** Text between punctuation marks, such as the spaced title after a label. */
+const CLAUSE = /[^，。！？；：“”「」]+/g;
+const THREE_SPACED_HAN = /(?:\p{Script=Han}\p{Zs}){2}\p{Script=Han}/u;
 const ASCII_PAIR = /^[!-~]{2}$/;
 
 /** Returns the spaces of `run`, which is spaced throughout and starts at `offset`. */
@@ -25,7 +21,7 @@ function findSpacesInRun(run: string, offset: number): Span[] {
     return [];
   }
   return [...run.matchAll(INNER_SPACES)]
-    .map(match => ({start: match.index, end: match.index + match[0].length}))
+    .map(getMatchSpan)
     .filter(
       ({start, end}) =>
         end - start <= spacingLength &&
@@ -34,16 +30,26 @@ function findSpacesInRun(run: string, offset: number): Span[] {
     .map(({start, end}) => ({start: offset + start, end: offset + end}));
 }
 
+function findSpacesInLine(line: string, offset: number): Span[] {
+  if (!SPACE.test(line)) {
+    return [];
+  }
+  if (!ADJACENT_HAN.test(line)) {
+    return findSpacesInRun(line, offset);
+  }
+  return [...line.matchAll(CLAUSE)]
+    .filter(
+      ([clause]) => !ADJACENT_HAN.test(clause) && THREE_SPACED_HAN.test(clause),
+    )
+    .flatMap(clause => findSpacesInRun(clause[0], offset + clause.index));
+}
+
 /**
- * Finds the spaces of text that has one between every character. Spaces between
- * words or phrases, and those inside Latin text, are not letter spacing.
+ * Finds the spaces of a line or clause that has one between every character.
+ * Spaces between words or phrases, and inside Latin text, are not letter spacing.
  */
 export function findLetterSpacing(text: string): Span[] {
-  return [...text.matchAll(LINE_WITH_SPACE)].flatMap(line =>
-    ADJACENT_HAN.test(line[0])
-      ? [...line[0].matchAll(SPACED_RUN)].flatMap(run =>
-          findSpacesInRun(run[0], line.index + run.index),
-        )
-      : findSpacesInRun(line[0], line.index),
+  return [...text.matchAll(LINE)].flatMap(line =>
+    findSpacesInLine(line[0], line.index),
   );
 }

@@ -1,162 +1,126 @@
-import {countCodeUnits, getCodePoint} from './characterRanges';
-import {
-  computeRecordId,
-  LINE_SEPARATOR,
-  parseWord,
-  parseKeySuffix,
-} from './lexiconFormat';
+import {createCharacterMap, type EngineTables} from './engineTables';
+import {matchWordsInPage, WordReader} from './lexiconPage';
 import type {
   CharacterMap,
   ContextModel,
   LexiconWord,
+  Sentence,
   Span,
-  TransitionTable,
-  WordLattice,
+  TransitionCosts,
+  WordIndex,
+  WordMatch,
 } from './types';
 
-/** Roughly the vocabulary of four long passages. */
-const MAX_CACHED_RECORD_COUNT = 16_000;
+/** A long passage has about 2,500 different characters. */
+const MAX_CACHED_PAGE_COUNT = 4000;
 
-/** The engine's view of the dictionary. It knows no storage. */
+/** The engine's view of the dictionary. */
 export interface Lexicon {
   characterMap: CharacterMap;
-  transitions: TransitionTable;
-  /** Predicts which part of speech fits a position in a sentence. */
+  transitionCosts: TransitionCosts;
   tagModel: ContextModel;
-  /** Returns the words that start at each offset of `span` in `key`. */
-  findWords(key: string, span: Span): Promise<WordLattice>;
+  /** Returns an index of at least the words that start within `span` of `key`. */
+  loadWordIndex(key: string, span: Span): Promise<WordIndex>;
 }
 
-/** Returns one record for each id, in order; an empty one if it is missing. */
-export type RecordLoader = (recordIds: number[]) => Promise<string[]>;
-
-interface StoredWord {
-  keySuffix: string;
-  line: string;
-  word: LexiconWord | null;
+export interface PageRow {
+  codeUnit: number;
+  page: string;
 }
 
-interface CharacterNode {
-  /** The character as a word of its own, if it is one. */
-  words: readonly LexiconWord[];
-  /** The second characters of the words that start with this one. */
-  followers: string;
-  /** The longer words loaded so far, by second code point. */
-  longerWords: Map<number, StoredWord[]>;
+/** Returns the pages of those of `codeUnits` with which a word starts. */
+export type PageLoader = (codeUnits: number[]) => Promise<PageRow[]>;
+
+const CODE_UNIT_COUNT = 0x10000;
+
+/** A page and the words read from it so far, by id. */
+interface CachedPage {
+  page: string;
+  words: Map<number, LexiconWord>;
 }
 
-interface RecordCache {
-  nodes: Map<number, CharacterNode>;
-  recordCount: number;
-}
+class PageCache implements WordIndex {
+  pageCount = 0;
+  private readonly pagesByCodeUnit = new Array<CachedPage | null>(
+    CODE_UNIT_COUNT,
+  ).fill(null);
+  private readonly reader: WordReader;
 
-type CodePointPair = readonly [first: number, second: number];
-
-/** Lists the records that `span` needs, each character before its pairs. */
-function listMissingRecords(
-  {nodes}: RecordCache,
-  key: string,
-  {start, end}: Span,
-): Map<number, CodePointPair> {
-  const pairsById = new Map<number, CodePointPair>();
-  for (let offset = start; offset < end; offset++) {
-    const first = getCodePoint(key, offset);
-    const second = getCodePoint(key, offset + countCodeUnits(first));
-    const node = nodes.get(first);
-    if (!node) {
-      pairsById.set(computeRecordId(first, 0), [first, 0]);
-    }
-    // The pair of an unseen character is requested too, which saves a query.
-    if (
-      !node ||
-      (!node.longerWords.has(second) &&
-        node.followers.includes(String.fromCodePoint(second)))
-    ) {
-      pairsById.set(computeRecordId(first, second), [first, second]);
-    }
-  }
-  return pairsById;
-}
-
-export function createWordFinder(
-  transitions: TransitionTable,
-  loadRecords: RecordLoader,
-): Lexicon['findWords'] {
-  let currentCache: RecordCache = {nodes: new Map(), recordCount: 0};
-
-  function storeRecord(
-    cache: RecordCache,
-    [first, second]: CodePointPair,
-    record: string,
-  ): void {
-    const lines = record.split(LINE_SEPARATOR);
-    if (second === 0 && !cache.nodes.has(first)) {
-      cache.recordCount++;
-      cache.nodes.set(first, {
-        followers: lines[0],
-        words: lines
-          .slice(1)
-          .map(line =>
-            parseWord(String.fromCodePoint(first), line, transitions),
-          ),
-        longerWords: new Map(),
-      });
-    } else if (second !== 0 && record !== '') {
-      cache.recordCount++;
-      cache.nodes.get(first)?.longerWords.set(
-        second,
-        lines.map(line => ({
-          keySuffix: parseKeySuffix(line),
-          line,
-          word: null,
-        })),
-      );
-    }
+  constructor(reader: WordReader) {
+    this.reader = reader;
   }
 
-  function matchWords(
-    {nodes}: RecordCache,
-    key: string,
-    offset: number,
-  ): readonly LexiconWord[] {
-    const first = getCodePoint(key, offset);
-    const second = getCodePoint(key, offset + countCodeUnits(first));
-    const node = nodes.get(first);
-    let words = node?.words ?? [];
-    node?.longerWords.get(second)?.forEach(storedWord => {
-      const suffixStart =
-        offset + countCodeUnits(first) + countCodeUnits(second);
-      if (key.startsWith(storedWord.keySuffix, suffixStart)) {
-        storedWord.word ??= parseWord(
-          String.fromCodePoint(first, second) + storedWord.keySuffix,
-          storedWord.line,
-          transitions,
-        );
-        words = [...words, storedWord.word];
+  listMissingCodeUnits(key: string, {start, end}: Span): number[] {
+    const codeUnits = new Set<number>();
+    for (let offset = start; offset < end; offset++) {
+      const codeUnit = key.charCodeAt(offset);
+      if (this.pagesByCodeUnit[codeUnit] === null) {
+        codeUnits.add(codeUnit);
       }
-    });
-    return words;
+    }
+    return [...codeUnits];
   }
 
-  async function findWords(key: string, span: Span): Promise<WordLattice> {
+  /** `page` is empty if no word starts with `codeUnit`. */
+  addPage(codeUnit: number, page: string): void {
+    this.pagesByCodeUnit[codeUnit] = {page, words: new Map()};
+    this.pageCount++;
+  }
+
+  matchWords(key: string, start: number, sentence: Sentence): WordMatch | null {
+    const {page} = this.getPage(key, start);
+    return page.length > 0
+      ? matchWordsInPage(page, key, start, sentence)
+      : null;
+  }
+
+  getWord(key: string, start: number, {end, wordId}: WordMatch): LexiconWord {
+    const {page, words} = this.getPage(key, start);
+    let word = words.get(wordId);
+    if (!word) {
+      word = this.reader.readWord(page, wordId, key.slice(start, end));
+      words.set(wordId, word);
+    }
+    return word;
+  }
+
+  private getPage(key: string, start: number): CachedPage {
+    const page = this.pagesByCodeUnit[key.charCodeAt(start)];
+    if (page === null) {
+      throw new RangeError(`start=${start} is outside the loaded span`);
+    }
+    return page;
+  }
+}
+
+export function createLexicon(
+  tables: EngineTables,
+  loadPages: PageLoader,
+): Lexicon {
+  const reader = new WordReader(tables);
+  let currentCache = new PageCache(reader);
+
+  async function loadWordIndex(key: string, span: Span): Promise<WordIndex> {
     // A full cache is replaced, not cleared: another call may be using it.
-    if (currentCache.recordCount > MAX_CACHED_RECORD_COUNT) {
-      currentCache = {nodes: new Map(), recordCount: 0};
+    if (currentCache.pageCount > MAX_CACHED_PAGE_COUNT) {
+      currentCache = new PageCache(reader);
     }
     const cache = currentCache;
-    const pairsById = listMissingRecords(cache, key, span);
-    if (pairsById.size > 0) {
-      const records = await loadRecords([...pairsById.keys()]);
-      [...pairsById.values()].forEach((pair, index) =>
-        storeRecord(cache, pair, records[index]),
+    const codeUnits = cache.listMissingCodeUnits(key, span);
+    if (codeUnits.length > 0) {
+      const rows = await loadPages(codeUnits);
+      const pages = new Map(rows.map(({codeUnit, page}) => [codeUnit, page]));
+      codeUnits.forEach(codeUnit =>
+        cache.addPage(codeUnit, pages.get(codeUnit) ?? ''),
       );
     }
-    const lattice: (readonly LexiconWord[])[] = [];
-    for (let offset = span.start; offset < span.end; offset++) {
-      lattice.push(matchWords(cache, key, offset));
-    }
-    return lattice;
+    return cache;
   }
 
-  return findWords;
+  return {
+    characterMap: createCharacterMap(tables.characterRows),
+    transitionCosts: tables.transitionCosts,
+    tagModel: tables.tagModel,
+    loadWordIndex,
+  };
 }

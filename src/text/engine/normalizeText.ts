@@ -6,7 +6,25 @@ import {
 } from './characterRanges';
 import {findHardWraps} from './hardWraps';
 import {findLetterSpacing} from './letterSpacing';
+import {getMatchSpan} from './matchSpan';
 import type {CharacterMap, NormalizedText, Span} from './types';
+
+/** Well below any engine's limit on the arguments of a call. */
+const MAX_ARGUMENT_COUNT = 4096;
+
+function convertToString(codeUnits: Uint16Array): string {
+  const chunks: string[] = [];
+  for (let start = 0; start < codeUnits.length; start += MAX_ARGUMENT_COUNT) {
+    chunks.push(
+      Reflect.apply(
+        String.fromCharCode,
+        null,
+        codeUnits.subarray(start, start + MAX_ARGUMENT_COUNT),
+      ),
+    );
+  }
+  return chunks.join('');
+}
 
 /** `ignoredSpans` must be disjoint and in text order. */
 function foldCharacters(
@@ -14,11 +32,12 @@ function foldCharacters(
   characterMap: CharacterMap,
   ignoredSpans: readonly Span[],
 ): NormalizedText {
-  // A compatibility ideograph of one code unit can fold to a surrogate pair.
-  const originalStarts = new Int32Array(2 * text.length);
-  const originalEnds = new Int32Array(2 * text.length);
-  let spelling = '';
-  let key = '';
+  // The character map never makes a character longer.
+  const spellingUnits = new Uint16Array(text.length);
+  const keyUnits = new Uint16Array(text.length);
+  const originalStarts = new Int32Array(text.length);
+  const originalEnds = new Int32Array(text.length);
+  let length = 0;
   let spanIndex = 0;
   let start = 0;
   while (start < text.length) {
@@ -32,20 +51,30 @@ function foldCharacters(
     const codePoint = getCodePoint(text, start);
     const end = start + countCodeUnits(codePoint);
     if (isVariationSelector(codePoint)) {
-      if (originalEnds[key.length - 1] === start) {
-        originalEnds[key.length - 1] = end;
+      if (originalEnds[length - 1] === start) {
+        originalEnds[length - 1] = end;
       }
     } else if (!isZeroWidth(codePoint)) {
-      const form = characterMap.get(codePoint);
-      const character = form?.spelling ?? text.slice(start, end);
-      originalStarts[key.length] = start;
-      spelling += character;
-      key += form?.key ?? character;
-      originalEnds[key.length - 1] = end;
+      const form = characterMap[codePoint];
+      const formLength = form ? form.key.length : end - start;
+      for (let index = 0; index < formLength; index++, length++) {
+        const codeUnit = form
+          ? form.spelling.charCodeAt(index)
+          : text.charCodeAt(start + index);
+        spellingUnits[length] = codeUnit;
+        keyUnits[length] = form ? form.key.charCodeAt(index) : codeUnit;
+        originalStarts[length] = start;
+        originalEnds[length] = end;
+      }
     }
     start = end;
   }
-  return {spelling, key, originalStarts, originalEnds};
+  return {
+    spelling: convertToString(spellingUnits.subarray(0, length)),
+    key: convertToString(keyUnits.subarray(0, length)),
+    originalStarts,
+    originalEnds,
+  };
 }
 
 /**
@@ -66,10 +95,7 @@ export function normalizeWithoutWhitespace(
   text: string,
   characterMap: CharacterMap,
 ): NormalizedText {
-  const whitespaceSpans = [...text.matchAll(/\s+/g)].map(match => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  const whitespaceSpans = [...text.matchAll(/\s+/g)].map(getMatchSpan);
   return foldCharacters(text, characterMap, whitespaceSpans);
 }
 

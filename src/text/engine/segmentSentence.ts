@@ -1,189 +1,175 @@
 import {
-  countCodeUnits,
-  getCodePoint,
-  isAlphanumeric,
-  isDigit,
-  isHan,
-} from './characterRanges';
-import {
-  LATIN_WORD,
-  NUMBER_WORD,
-  PUNCTUATION_WORD,
-  UNKNOWN_HAN_WORD,
+  addFallbackMatch,
+  getFallbackWord,
+  PUNCTUATION_CLASS,
 } from './fallbackWords';
+import {WORD_KINDS} from './lexiconPage';
+import {isConverted, isSpelledAt} from './spelling';
 import type {
-  LexiconEntry,
-  LexiconWord,
   NormalizedText,
   Segment,
   Sentence,
-  TransitionTable,
-  WordLattice,
+  TransitionCosts,
+  WordIndex,
+  WordMatch,
 } from './types';
 
 /** Added when only the keys agree, as 隻是 does with 只是. */
 const SPELLING_MISMATCH_COST = 50;
+/** Unlike Infinity, this keeps every cost a small integer. */
+const MAX_PATH_COST = 2 ** 29;
 
-/** The last segment of the cheapest path that ends with it. */
-interface PathNode extends Segment {
-  cost: number;
+const SENTENCE_END_MATCH: WordMatch = {
+  end: 0,
+  wordId: 0,
+  kind: WORD_KINDS.plain,
+  classIndex: PUNCTUATION_CLASS,
+  cost: 0,
+  nextMatch: null,
+};
+
+export interface SegmentationInput {
+  text: NormalizedText;
+  wordIndex: WordIndex;
+  transitionCosts: TransitionCosts;
+}
+
+/** The last word of the cheapest path that ends with it. */
+interface PathNode {
+  start: number;
+  match: WordMatch;
+  pathCost: number;
   previous: PathNode | null;
-  /** Another node with the same `end`. */
+  /** Another node with the same end. */
   sibling: PathNode | null;
-  isCompound: boolean;
 }
 
-/** Covers the character, or the Latin word or number, at `start`. */
-function createFallbackSegment(
-  key: string,
+function isSpellingValid(
+  {text, wordIndex}: SegmentationInput,
   start: number,
-  maxEnd: number,
-): Segment {
-  const codePoint = getCodePoint(key, start);
-  let end = start + countCodeUnits(codePoint);
-  if (!isAlphanumeric(codePoint)) {
-    const word = isHan(codePoint) ? UNKNOWN_HAN_WORD : PUNCTUATION_WORD;
-    return {start, end, word};
-  }
-  while (end < maxEnd && isAlphanumeric(getCodePoint(key, end))) {
-    end++;
-  }
-  return {start, end, word: isDigit(codePoint) ? NUMBER_WORD : LATIN_WORD};
-}
-
-/** Each character may be in either script, as in Hong Kong's 温柔鄉. */
-function isSpelledAt(
-  {simplified, traditional}: LexiconEntry,
-  spelling: string,
-  start: number,
+  match: WordMatch,
 ): boolean {
-  for (let index = 0; index < traditional.length; index++) {
-    const codeUnit = spelling.charCodeAt(start + index);
-    if (
-      codeUnit !== simplified.charCodeAt(index) &&
-      codeUnit !== traditional.charCodeAt(index)
-    ) {
-      return false;
-    }
+  if (!isConverted(text, start, match.end)) {
+    return match.kind !== WORD_KINDS.convertedOnly;
   }
-  return true;
-}
-
-function computeSpellingCost(
-  {entries}: LexiconWord,
-  spelling: string,
-  start: number,
-): number {
-  return entries.some(entry => isSpelledAt(entry, spelling, start))
-    ? 0
-    : SPELLING_MISMATCH_COST;
-}
-
-/** Links `node` to the one of `candidates` from which it is cheapest to reach. */
-function linkCheapestPath(
-  node: PathNode,
-  candidates: PathNode | null,
-  {costs}: TransitionTable,
-): void {
-  const {classIndex} = node.word;
-  let pathCost = costs[PUNCTUATION_WORD.classIndex][classIndex];
-  for (let candidate = candidates; candidate; candidate = candidate.sibling) {
-    const cost = candidate.cost + costs[candidate.word.classIndex][classIndex];
-    if (node.previous === null || cost <= pathCost) {
-      node.previous = candidate;
-      pathCost = cost;
-    }
-  }
-  node.cost += pathCost;
+  const {entries} = wordIndex.getWord(text.key, start, match);
+  return entries.some(entry => isSpelledAt(entry, text.spelling, start));
 }
 
 /**
- * Returns the most probable split of `sentence`: the path through `lattice`
- * with the lowest sum of word costs and transition costs (Viterbi). A compound
- * on that path is then split into dictionary words in the same way.
+ * Extends the cheapest of `candidates` and its siblings; a tie goes to the
+ * longer word. Null is the start of the sentence, which counts as punctuation.
  */
-export function segmentSentence(
-  text: NormalizedText,
-  sentence: Sentence,
-  lattice: WordLattice,
-  transitions: TransitionTable,
-  allowsCompounds = true,
-): Segment[] {
-  const {variety} = sentence;
-  const nodesByEnd = new Array<PathNode | null>(
-    sentence.end - sentence.start + 1,
-  ).fill(null);
-
-  function addNode(
-    start: number,
-    end: number,
-    word: LexiconWord,
-    cost: number,
-  ): PathNode {
-    const sibling = nodesByEnd[end - sentence.start];
-    const node: PathNode = {
-      start,
-      end,
-      word,
-      cost,
-      previous: null,
-      sibling,
-      isCompound: false,
-    };
-    linkCheapestPath(node, nodesByEnd[start - sentence.start], transitions);
-    nodesByEnd[end - sentence.start] = node;
-    return node;
+function createNode(
+  input: SegmentationInput,
+  start: number,
+  match: WordMatch,
+  candidates: PathNode | null,
+  sibling: PathNode | null,
+): PathNode {
+  const {transitionCosts} = input;
+  const {classIndex} = match;
+  let previous: PathNode | null = null;
+  let pathCost = candidates
+    ? MAX_PATH_COST
+    : transitionCosts[PUNCTUATION_CLASS][classIndex];
+  for (let node = candidates; node; node = node.sibling) {
+    const cost =
+      node.pathCost + transitionCosts[node.match.classIndex][classIndex];
+    if (cost <= pathCost) {
+      previous = node;
+      pathCost = cost;
+    }
   }
+  pathCost += match.cost;
+  if (
+    match.kind >= WORD_KINDS.spellingDependent &&
+    !isSpellingValid(input, start, match)
+  ) {
+    pathCost += SPELLING_MISMATCH_COST;
+  }
+  return {start, match, pathCost, previous, sibling};
+}
 
-  for (let start = sentence.start; start < sentence.end; start++) {
-    if (start > sentence.start && !nodesByEnd[start - sentence.start]) {
+/** Viterbi search. Returns the last node of the cheapest path. */
+function findCheapestPath(
+  input: SegmentationInput,
+  sentence: Sentence,
+  allowsCompounds: boolean,
+): PathNode | null {
+  const {key} = input.text;
+  const length = sentence.end - sentence.start;
+  const nodesByEnd = new Array<PathNode | null>(length + 1).fill(null);
+  for (let index = 0; index < length; index++) {
+    const candidates = nodesByEnd[index];
+    if (index > 0 && !candidates) {
       continue;
     }
-    const characterEnd = start + countCodeUnits(getCodePoint(text.key, start));
-    let isCharacterCovered = false;
-    for (const word of lattice[start]) {
-      const end = start + word.key.length;
-      const cost = word.costs[variety];
-      if (end > sentence.end || cost === Infinity) {
-        continue;
-      }
-      if (end === characterEnd) {
-        isCharacterCovered = true;
-        addNode(start, end, word, cost);
-      } else if (word.entries.length > 0) {
-        addNode(
+    const start = sentence.start + index;
+    let match: WordMatch | null = addFallbackMatch(
+      input.wordIndex.matchWords(key, start, sentence),
+      key,
+      start,
+      sentence.end,
+    );
+    for (; match; match = match.nextMatch) {
+      if (allowsCompounds || match.kind !== WORD_KINDS.compound) {
+        const endIndex = match.end - sentence.start;
+        nodesByEnd[endIndex] = createNode(
+          input,
           start,
-          end,
-          word,
-          cost + computeSpellingCost(word, text.spelling, start),
+          match,
+          candidates,
+          nodesByEnd[endIndex],
         );
-      } else if (allowsCompounds) {
-        addNode(start, end, word, cost).isCompound = true;
       }
-    }
-    if (!isCharacterCovered) {
-      const {end, word} = createFallbackSegment(text.key, start, sentence.end);
-      addNode(start, end, word, word.costs[variety]);
     }
   }
+  return createNode(
+    input,
+    sentence.end,
+    SENTENCE_END_MATCH,
+    nodesByEnd[length],
+    null,
+  ).previous;
+}
 
-  const segments: Segment[] = [];
-  const endNode = addNode(sentence.end, sentence.end, PUNCTUATION_WORD, 0);
-  for (let node = endNode.previous; node; node = node.previous) {
-    if (node.isCompound) {
-      const compound = {start: node.start, end: node.end, variety};
-      segments.push(
-        ...segmentSentence(
-          text,
-          compound,
-          lattice,
-          transitions,
-          false,
-        ).reverse(),
+/** Appends the segments of `sentence` to `segments`, the last one first. */
+function collectSegments(
+  input: SegmentationInput,
+  sentence: Sentence,
+  allowsCompounds: boolean,
+  segments: Segment[],
+): void {
+  let node = findCheapestPath(input, sentence, allowsCompounds);
+  for (; node; node = node.previous) {
+    const {start, match} = node;
+    const {end} = match;
+    if (match.kind === WORD_KINDS.compound) {
+      collectSegments(
+        input,
+        {start, end, variety: sentence.variety},
+        false,
+        segments,
       );
     } else {
-      segments.push(node);
+      const word =
+        getFallbackWord(match) ??
+        input.wordIndex.getWord(input.text.key, start, match);
+      segments.push({start, end, word});
     }
   }
+}
+
+/**
+ * Returns the most probable split of `sentence`: the one with the lowest sum of
+ * word costs and transition costs. A compound in it is split in the same way.
+ */
+export function segmentSentence(
+  input: SegmentationInput,
+  sentence: Sentence,
+): Segment[] {
+  const segments: Segment[] = [];
+  collectSegments(input, sentence, true, segments);
   return segments.reverse();
 }

@@ -1,5 +1,6 @@
 import type {Script} from '../types';
 import {predictLabel, type WordContext} from './contextModel';
+import {isSpelledAt} from './spelling';
 import type {LexiconEntry, Variety} from './types';
 
 type Entries = readonly LexiconEntry[];
@@ -9,9 +10,6 @@ export function preferEntries(
   entries: Entries,
   isPreferred: (entry: LexiconEntry) => boolean,
 ): Entries {
-  if (entries.length === 1) {
-    return entries;
-  }
   const preferredEntries = entries.filter(isPreferred);
   return preferredEntries.length > 0 ? preferredEntries : entries;
 }
@@ -22,9 +20,8 @@ export function preferSpelling(
   spelling: string,
   script: Script | null,
 ): Entries {
-  const spelledEntries = preferEntries(
-    entries,
-    entry => entry.simplified === spelling || entry.traditional === spelling,
+  const spelledEntries = preferEntries(entries, entry =>
+    isSpelledAt(entry, spelling, 0),
   );
   return script === 'simplified' || script === 'traditional'
     ? preferEntries(spelledEntries, entry => entry[script] === spelling)
@@ -38,11 +35,26 @@ export function listCandidates(
   script: Script | null,
 ): Entries {
   const {start, end, word} = segments[index];
-  const entries =
-    variety === 'mandarin'
-      ? preferEntries(word.entries, entry => !entry.isCantonese)
-      : word.entries;
-  return preferSpelling(entries, text.spelling.slice(start, end), script);
+  const cached = word.cachedCandidates;
+  if (
+    cached &&
+    cached.variety === variety &&
+    cached.script === script &&
+    text.spelling.startsWith(cached.spelling, start)
+  ) {
+    return cached.entries;
+  }
+  const spelling = text.spelling.slice(start, end);
+  const entries = preferSpelling(
+    preferEntries(
+      word.entries,
+      entry => variety === 'cantonese' || !entry.isCantonese,
+    ),
+    spelling,
+    script,
+  );
+  word.cachedCandidates = {variety, script, spelling, entries};
+  return entries;
 }
 
 /**
@@ -59,30 +71,29 @@ export function isJyutpingAllowed(
   return candidates.some(hasJyutping) || !entries.some(hasJyutping);
 }
 
-function preferPrediction(
-  candidates: Entries,
-  kind: 'pinyin' | 'traditional',
-  context: WordContext,
-): Entries {
-  const model = context.segments[context.index].word.models[kind];
-  if (
-    !model ||
-    candidates.every(entry => entry[kind] === candidates[0][kind])
-  ) {
-    return candidates;
-  }
-  const prediction = predictLabel(model, context, label =>
-    candidates.some(entry => entry[kind] === label),
-  );
-  return preferEntries(candidates, entry => entry[kind] === prediction);
-}
-
+/** Chooses the reading, and then among the characters that share it: 面 or 麵. */
 function selectByContext(
   candidates: Entries,
   context: WordContext,
 ): LexiconEntry {
-  const homophones = preferPrediction(candidates, 'pinyin', context);
-  return preferPrediction(homophones, 'traditional', context)[0];
+  const {models} = context.segments[context.index].word;
+  let entry = candidates[0];
+  if (models.pinyin) {
+    const pinyin = predictLabel(models.pinyin, context, label =>
+      candidates.some(candidate => candidate.pinyin === label),
+    );
+    entry = candidates.find(candidate => candidate.pinyin === pinyin) ?? entry;
+  }
+  if (models.traditional) {
+    const homophones = candidates.filter(({pinyin}) => pinyin === entry.pinyin);
+    const traditional = predictLabel(models.traditional, context, label =>
+      homophones.some(homophone => homophone.traditional === label),
+    );
+    entry =
+      homophones.find(homophone => homophone.traditional === traditional) ??
+      entry;
+  }
+  return entry;
 }
 
 function selectCantoneseEntry(
@@ -101,7 +112,7 @@ function selectCantoneseEntry(
   const entry =
     homophones.find(({isCantonese}) => isCantonese) ??
     selectByContext(homophones, context);
-  return jyutping ? {...entry, jyutping} : entry;
+  return jyutping && jyutping !== entry.jyutping ? {...entry, jyutping} : entry;
 }
 
 /** Returns the entry in use, or undefined for a word without entries. */

@@ -83,7 +83,8 @@ export class TokenList {
     if (
       token &&
       !token.isWord &&
-      !WHITESPACE.test(this.text.slice(token.end, span.start))
+      (token.end === span.start ||
+        !WHITESPACE.test(this.text.slice(token.end, span.start)))
     ) {
       this.extendToken(token, span.end);
       return;

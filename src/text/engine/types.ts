@@ -13,8 +13,8 @@ export interface CharacterForm {
   script: Exclude<Script, 'mixed'> | null;
 }
 
-/** By code point. A missing character is its own spelling and key. */
-export type CharacterMap = ReadonlyMap<number, CharacterForm>;
+/** Indexed by code point. A missing character is its own spelling and key. */
+export type CharacterMap = readonly (CharacterForm | undefined)[];
 
 /** The part of a dictionary entry that a token needs. */
 export interface LexiconEntry extends Reading {
@@ -28,43 +28,60 @@ export interface LexiconEntry extends Reading {
 /** The entry field that a context model predicts. */
 export type ModelKind = 'pinyin' | 'jyutping' | 'traditional';
 
-/** A linear classifier for one word. */
+/** A linear classifier over hashed features. */
 export interface ContextModel {
   labels: readonly string[];
-  /** Indexed by feature template; maps a feature value to a weight per label. */
-  weights: readonly ReadonlyMap<string, readonly number[]>[];
+  /** A packed hash table; see weightTable.ts. */
+  weightTable: string;
 }
 
-/** Everything that the engine knows about one lookup key. */
+/** Everything that a token needs to know about one lookup key. */
 export interface LexiconWord {
   key: string;
-  /** Negative log probability; Infinity where the variety lacks the word. */
-  costs: Record<Variety, number>;
-  /** Part of speech. */
-  tag: string;
-  /** Row and column in `TransitionTable.costs`. */
-  classIndex: number;
+  /** The key and the part of speech, as features of neighbouring words. */
+  keyHash: number;
+  tagHash: number;
   frequencyBand: FrequencyBand;
-  /**
-   * Standard entries and then Cantonese ones, each with the best first. Empty
-   * for a compound, which guides segmentation but never becomes a token.
-   */
+  /** Standard entries and then Cantonese ones, each with the best first. */
   entries: readonly LexiconEntry[];
   entryIds: readonly string[];
-  models: Partial<Record<ModelKind, ContextModel>>;
+  models: Record<ModelKind, ContextModel | null>;
+  /** The last result of `listCandidates`, which a text mostly repeats. */
+  cachedCandidates: {
+    variety: Variety;
+    script: Script | null;
+    spelling: string;
+    entries: readonly LexiconEntry[];
+  } | null;
 }
 
-/** For each offset of a normalised text, the words that start there. */
-export type WordLattice = readonly (readonly LexiconWord[])[];
-
-/** The cost of one word class following another. */
-export interface TransitionTable {
-  /** A class is a frequent word or a part of speech. Index 0 is any other. */
-  classNames: readonly string[];
-  classIndexes: ReadonlyMap<string, number>;
-  /** Indexed by the previous class and then the next class. */
-  costs: readonly (readonly number[])[];
+/** What segmentation needs to know about a word that starts at some offset. */
+export interface WordMatch {
+  end: number;
+  /** Identifies the word among those that start with the same code unit. */
+  wordId: number;
+  /** One of `WORD_KINDS`. */
+  kind: number;
+  /** Row and column in `TransitionCosts`. */
+  classIndex: number;
+  /** Negative log probability, in tenths. */
+  cost: number;
+  /** Another word with the same start. */
+  nextMatch: WordMatch | null;
 }
+
+/** Looks words up in a normalised text. It knows no storage. */
+export interface WordIndex {
+  /** Returns the words of the sentence's variety at `start`, linked from the longest. */
+  matchWords(key: string, start: number, sentence: Sentence): WordMatch | null;
+  getWord(key: string, start: number, match: WordMatch): LexiconWord;
+}
+
+/**
+ * The cost of one word class following another, by the previous class and then
+ * the next. A class is a frequent word or a part of speech.
+ */
+export type TransitionCosts = readonly (readonly number[])[];
 
 /** UTF-16 offsets; `end` is exclusive. */
 export interface Span {
