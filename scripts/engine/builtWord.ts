@@ -16,10 +16,11 @@ export function createClassFinder(
 ): (word: {key: string; tag?: string}) => number {
   const indexes = new Map(classNames.map((name, index) => [name, index]));
   return ({key, tag = key}) => {
-    const classIndex =
-      indexes.get(key) ?? indexes.get(tag) ?? indexes.get('noun');
+    const classIndex = indexes.get(key) ?? indexes.get(tag);
     if (classIndex === undefined) {
-      throw new Error(`No word class for key=${key}, tag=${tag}`);
+      throw new Error(
+        `No word class for key=${key}, tag=${tag}; run "npm run train"`,
+      );
     }
     return classIndex;
   };

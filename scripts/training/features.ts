@@ -1,5 +1,6 @@
 import {mapKeys} from 'lodash';
 import {FULL_AMOUNT, TEMPLATES} from '../../src/text/engine/contextModel';
+import {combineHashes} from '../../src/text/engine/featureHash';
 import type {FeatureCollector} from '../../src/text/engine/weightTable';
 import type {Feature} from './softmax';
 
@@ -34,9 +35,9 @@ export function listFeatures(
 ): Feature[] {
   const features: Feature[] = [];
   addFeatures({
-    addFeature: (id, amount, template) =>
+    addFeature: (template, value, amount) =>
       features.push({
-        id,
+        id: combineHashes(template, value),
         amount: amount / FULL_AMOUNT,
         strength: STRENGTHS_BY_TEMPLATE[template],
       }),

@@ -1,4 +1,4 @@
-import {groupBy} from 'lodash';
+import {groupBy, sumBy} from 'lodash';
 import {
   addAdjacentFeatures,
   addWiderFeatures,
@@ -22,6 +22,9 @@ const FIT_OPTIONS: FitOptions = {
   l1Penalty: 0.09,
   l2Penalty: 0.2,
 };
+
+/** For a word such as 的, a model costs time and adds as many errors as it fixes. */
+const MIN_EXCEPTION_SHARE = 0.005;
 
 export interface LabelledSource {
   samples: readonly ConstrainedSample[];
@@ -80,8 +83,15 @@ export function listOccurrences(
   );
 }
 
-function isDefaultWrong({allowedLabels, expectedLabels}: LabelChoice): boolean {
-  return !expectedLabels.includes(allowedLabels[0]);
+function needsModel(occurrences: readonly Occurrence[]): boolean {
+  const exceptions = occurrences.filter(
+    ({allowedLabels, expectedLabels}) =>
+      !expectedLabels.includes(allowedLabels[0]),
+  );
+  return (
+    sumBy(exceptions, 'weight') >
+    MIN_EXCEPTION_SHARE * sumBy(occurrences, 'weight')
+  );
 }
 
 /** Trains a model for each word whose default label is sometimes wrong. */
@@ -90,7 +100,7 @@ export function trainContextModels(
 ): [key: string, model: TrainedModel][] {
   const occurrencesByKey = groupBy(occurrences, 'key');
   return Object.keys(occurrencesByKey)
-    .filter(key => occurrencesByKey[key].some(isDefaultWrong))
+    .filter(key => needsModel(occurrencesByKey[key]))
     .sort()
     .map(key => {
       const examples = occurrencesByKey[key].map(occurrence => ({

@@ -46,14 +46,6 @@ const MAX_SHORT_SENTENCE_LENGTH = 16;
 /** Subtracted so that the tag features average zero and can be left out. */
 const MEAN_ROOT_PROBABILITY = 0.25;
 
-function addFeature(
-  collector: FeatureCollector,
-  template: number,
-  value: number,
-): void {
-  collector.addFeature(combineHashes(template, value), FULL_AMOUNT, template);
-}
-
 function getNeighbor(
   {segments, index}: WordPosition,
   distance: number,
@@ -76,7 +68,7 @@ function addCharacter(
   ) {
     const codeUnit = text.key.charCodeAt(offset);
     if (isHan(codeUnit)) {
-      addFeature(collector, template, codeUnit);
+      collector.addFeature(template, codeUnit, FULL_AMOUNT);
     }
   }
 }
@@ -107,25 +99,25 @@ export function addSyntaxFeatures(
   const next = getNeighbor(position, 1);
   const beforePrevious = getNeighbor(position, -2);
   const afterNext = getNeighbor(position, 2);
-  addFeature(collector, TEMPLATES.bias, 0);
-  addFeature(collector, TEMPLATES.previousWord, previous.keyHash);
-  addFeature(collector, TEMPLATES.nextWord, next.keyHash);
-  addFeature(collector, TEMPLATES.previousTag, previous.tagHash);
-  addFeature(collector, TEMPLATES.nextTag, next.tagHash);
-  addFeature(
-    collector,
+  collector.addFeature(TEMPLATES.bias, 0, FULL_AMOUNT);
+  collector.addFeature(TEMPLATES.previousWord, previous.keyHash, FULL_AMOUNT);
+  collector.addFeature(TEMPLATES.nextWord, next.keyHash, FULL_AMOUNT);
+  collector.addFeature(TEMPLATES.previousTag, previous.tagHash, FULL_AMOUNT);
+  collector.addFeature(TEMPLATES.nextTag, next.tagHash, FULL_AMOUNT);
+  collector.addFeature(
     TEMPLATES.surroundingTags,
     combineHashes(previous.tagHash, next.tagHash),
+    FULL_AMOUNT,
   );
-  addFeature(
-    collector,
+  collector.addFeature(
     TEMPLATES.previousTags,
     combineHashes(beforePrevious.tagHash, previous.tagHash),
+    FULL_AMOUNT,
   );
-  addFeature(
-    collector,
+  collector.addFeature(
     TEMPLATES.nextTags,
     combineHashes(next.tagHash, afterNext.tagHash),
+    FULL_AMOUNT,
   );
 }
 
@@ -138,15 +130,15 @@ export function addAdjacentFeatures(
   const sentenceLength = segments[segments.length - 1].end - segments[0].start;
   const spellingUnit = text.spelling.charCodeAt(start);
   if (spellingUnit !== text.key.charCodeAt(start)) {
-    addFeature(collector, TEMPLATES.ownSpelling, spellingUnit);
+    collector.addFeature(TEMPLATES.ownSpelling, spellingUnit, FULL_AMOUNT);
   }
   addSyntaxFeatures(context, collector);
   addCharacter(context, collector, TEMPLATES.previousCharacter, start - 1);
   addCharacter(context, collector, TEMPLATES.nextCharacter, end);
-  addFeature(
-    collector,
+  collector.addFeature(
     TEMPLATES.isShortSentence,
     sentenceLength <= MAX_SHORT_SENTENCE_LENGTH ? 1 : 0,
+    FULL_AMOUNT,
   );
 }
 
@@ -174,9 +166,9 @@ export function addWiderFeatures(
     (probability, tagIndex) => {
       const amount = Math.sqrt(probability) - MEAN_ROOT_PROBABILITY;
       collector.addFeature(
-        combineHashes(TEMPLATES.ownTag, tagIndex),
-        Math.floor(FULL_AMOUNT * amount),
         TEMPLATES.ownTag,
+        tagIndex,
+        Math.floor(FULL_AMOUNT * amount),
       );
     },
   );

@@ -9,6 +9,12 @@ import type {
 /** Planes 0 to 2. A flat array of this length is much faster than a Map. */
 const MAPPED_CODE_POINT_COUNT = 0x30000;
 
+const REPLACEMENT_FORM: CharacterForm = {
+  spelling: '\ufffd',
+  key: '\ufffd',
+  script: null,
+};
+
 export type CharacterRow = [
   character: string,
   spelling: string,
@@ -33,6 +39,8 @@ export function createCharacterMap(
   const characterMap = new Array<CharacterForm | undefined>(
     MAPPED_CODE_POINT_COUNT,
   ).fill(undefined);
+  // Otherwise two lone surrogates could join once the text between is dropped.
+  characterMap.fill(REPLACEMENT_FORM, 0xd800, 0xe000);
   for (const [character, spelling, key, script] of rows) {
     characterMap[getCodePoint(character, 0)] = {spelling, key, script};
   }

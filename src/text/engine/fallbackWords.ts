@@ -11,7 +11,7 @@ import type {LexiconWord, WordMatch} from './types';
 
 /** The classes of text that the dictionary does not have. They come first. */
 export const FALLBACK_TAGS = ['unknown', 'punct', 'digits', 'latin'];
-const FALLBACK_COSTS = [180, 20, 40, 100];
+const FALLBACK_COSTS = [200, 20, 40, 100];
 
 const UNKNOWN_HAN_CLASS = FALLBACK_TAGS.indexOf('unknown');
 export const PUNCTUATION_CLASS = FALLBACK_TAGS.indexOf('punct');
@@ -34,8 +34,8 @@ export const UNKNOWN_HAN_WORD = FALLBACK_WORDS[UNKNOWN_HAN_CLASS];
 export const PUNCTUATION_WORD = FALLBACK_WORDS[PUNCTUATION_CLASS];
 
 /**
- * Unless `matches` has the character at `start` as a word, adds a match for it,
- * or for the Latin word or number that it begins.
+ * Unless `matches` has the code unit at `start` as a word, adds a match for its
+ * character, Latin word or number. A known astral character still costs less.
  */
 export function addFallbackMatch(
   matches: WordMatch | null,
@@ -43,13 +43,15 @@ export function addFallbackMatch(
   start: number,
   maxEnd: number,
 ): WordMatch {
-  const codePoint = getCodePoint(key, start);
-  let end = start + 1 < maxEnd ? start + countCodeUnits(codePoint) : maxEnd;
-  for (let match = matches; matches && match; match = match.nextMatch) {
-    if (match.end === end) {
-      return matches;
-    }
+  let shortestMatch = matches;
+  while (shortestMatch?.nextMatch) {
+    shortestMatch = shortestMatch.nextMatch;
   }
+  if (matches && shortestMatch?.end === start + 1) {
+    return matches;
+  }
+  const codePoint = getCodePoint(key, start);
+  let end = Math.min(start + countCodeUnits(codePoint), maxEnd);
   let classIndex = isHan(codePoint) ? UNKNOWN_HAN_CLASS : PUNCTUATION_CLASS;
   if (isAlphanumeric(codePoint)) {
     classIndex = isDigit(codePoint) ? DIGITS_CLASS : LATIN_CLASS;

@@ -2,7 +2,8 @@ import {getMatchSpan} from './matchSpan';
 import type {Span} from './types';
 
 const LINE = /.+/g;
-const SPACE = /\p{Zs}/u;
+/** The common separators, as a class that is quick to scan for. */
+const SPACE = /[ \u00a0\u2002-\u200a\u202f\u3000]/;
 const INNER_SPACES = /(?<=\S)\p{Zs}+(?=\S)/gu;
 const ADJACENT_HAN = /\p{Script=Han}{2}/u;
 const SPACES_BETWEEN_HAN = /\p{Script=Han}(\p{Zs}{1,3})(?=\p{Script=Han})/gu;
@@ -31,15 +32,15 @@ function findSpacesInRun(run: string, offset: number): Span[] {
 }
 
 function findSpacesInLine(line: string, offset: number): Span[] {
-  if (!SPACE.test(line)) {
-    return [];
-  }
   if (!ADJACENT_HAN.test(line)) {
     return findSpacesInRun(line, offset);
   }
   return [...line.matchAll(CLAUSE)]
     .filter(
-      ([clause]) => !ADJACENT_HAN.test(clause) && THREE_SPACED_HAN.test(clause),
+      ([clause]) =>
+        SPACE.test(clause) &&
+        !ADJACENT_HAN.test(clause) &&
+        THREE_SPACED_HAN.test(clause),
     )
     .flatMap(clause => findSpacesInRun(clause[0], offset + clause.index));
 }
@@ -49,7 +50,7 @@ function findSpacesInLine(line: string, offset: number): Span[] {
  * Spaces between words or phrases, and inside Latin text, are not letter spacing.
  */
 export function findLetterSpacing(text: string): Span[] {
-  return [...text.matchAll(LINE)].flatMap(line =>
-    findSpacesInLine(line[0], line.index),
-  );
+  return [...text.matchAll(LINE)]
+    .filter(([line]) => SPACE.test(line))
+    .flatMap(line => findSpacesInLine(line[0], line.index));
 }

@@ -1,7 +1,12 @@
 import type {FrequencyBand} from '../types';
 import type {EngineTables} from './engineTables';
 import {hashText} from './featureHash';
-import {escapeCodeUnit, PACKED_NUMBER_LIMIT, readNumber} from './packedText';
+import {
+  escapeCodeUnit,
+  PACKED_NUMBER_LIMIT,
+  packNumber,
+  readNumber,
+} from './packedText';
 import type {
   ContextModel,
   LexiconEntry,
@@ -16,7 +21,7 @@ import type {
  *
  * node    slotCount, slots, kind, and for a compound: costs;
  *         for a word: costs, word
- * slot    a child's code unit and offset (0 if the slot is empty), at index
+ * slot    a child's code unit and offset (two zeros if empty), at index
  *         codeUnit % slotCount or the next free one
  * costs   classIndex, Mandarin cost (0 if absent), Cantonese cost
  * word    tag's classIndex, frequencyBand, entryCount, entries, hasModels,
@@ -42,6 +47,7 @@ export const WORD_KINDS = {
 } as const;
 
 const COSTS_LENGTH = 3;
+const EMPTY_SLOT_UNIT = packNumber(0).charCodeAt(0);
 export const NO_MODELS: LexiconWord['models'] = {
   pinyin: null,
   jyutping: null,
@@ -49,13 +55,20 @@ export const NO_MODELS: LexiconWord['models'] = {
 };
 
 /** Returns the offset of the child of `node` for `codeUnit`, or 0 if none. */
-function findChild(page: string, node: number, codeUnit: number): number {
-  const slotCount = readNumber(page, node);
+function findChild(
+  page: string,
+  node: number,
+  slotCount: number,
+  codeUnit: number,
+): number {
   for (let probeCount = 0; probeCount < slotCount; probeCount++) {
     const slot = node + 1 + 2 * ((codeUnit + probeCount) % slotCount);
-    const child = readNumber(page, slot + 1);
-    if (child === 0 || page.charCodeAt(slot) === codeUnit) {
-      return child;
+    const childUnit = page.charCodeAt(slot);
+    if (childUnit === codeUnit) {
+      return readNumber(page, slot + 1);
+    }
+    if (childUnit === EMPTY_SLOT_UNIT) {
+      break;
     }
   }
   return 0;
@@ -74,7 +87,8 @@ export function matchWordsInPage(
   let end = start;
   do {
     end++;
-    const costsOffset = node + 2 * readNumber(page, node) + 2;
+    const slotCount = readNumber(page, node);
+    const costsOffset = node + 2 * slotCount + 2;
     const kind = readNumber(page, costsOffset - 1);
     const cost =
       kind === WORD_KINDS.prefix
@@ -92,8 +106,8 @@ export function matchWordsInPage(
       };
     }
     node =
-      end < sentence.end
-        ? findChild(page, node, escapeCodeUnit(key.charCodeAt(end)))
+      slotCount > 0 && end < sentence.end
+        ? findChild(page, node, slotCount, escapeCodeUnit(key.charCodeAt(end)))
         : 0;
   } while (node > 0);
   return match;

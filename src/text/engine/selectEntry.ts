@@ -78,14 +78,16 @@ function selectByContext(
 ): LexiconEntry {
   const {models} = context.segments[context.index].word;
   let entry = candidates[0];
-  if (models.pinyin) {
+  if (models.pinyin && candidates.length > 1) {
     const pinyin = predictLabel(models.pinyin, context, label =>
       candidates.some(candidate => candidate.pinyin === label),
     );
     entry = candidates.find(candidate => candidate.pinyin === pinyin) ?? entry;
   }
-  if (models.traditional) {
-    const homophones = candidates.filter(({pinyin}) => pinyin === entry.pinyin);
+  const homophones = models.traditional
+    ? candidates.filter(({pinyin}) => pinyin === entry.pinyin)
+    : [];
+  if (models.traditional && homophones.length > 1) {
     const traditional = predictLabel(models.traditional, context, label =>
       homophones.some(homophone => homophone.traditional === label),
     );

@@ -1,3 +1,4 @@
+import {combineHashes} from './featureHash';
 import {PACKED_NUMBER_LIMIT, packNumber, readNumber} from './packedText';
 import type {ContextModel} from './types';
 
@@ -46,7 +47,7 @@ export function packModel({labels, weights}: TrainedModel): ContextModel {
 
 /** Receives the features of one occurrence of a word. */
 export interface FeatureCollector {
-  addFeature(featureId: number, amount: number, template: number): void;
+  addFeature(template: number, value: number, amount: number): void;
 }
 
 /** Sums the weights of the features that it is given, for each label. */
@@ -61,7 +62,8 @@ export class LabelScorer implements FeatureCollector {
     this.slotCount = weightTable.length / labels.length;
   }
 
-  addFeature(featureId: number, amount: number): void {
+  addFeature(template: number, value: number, amount: number): void {
+    const featureId = combineHashes(template, value);
     const {scores, weightTable} = this;
     const fingerprint = computeFingerprint(featureId);
     let offset = (featureId % this.slotCount) * scores.length;
