@@ -2,7 +2,7 @@ import type {Span} from './types';
 
 /** In full-width characters. Shorter lines are list items, headings or verse. */
 const MIN_WRAP_WIDTH = 10;
-/** Lines this wide are wrapped prose even when they have no punctuation. */
+/** Lines this wide are wrapped prose even when no sentence ends in them. */
 const MIN_UNPUNCTUATED_WRAP_WIDTH = 20;
 /** Proportional fonts and line-breaking rules leave full lines uneven. */
 const MIN_FULL_WIDTH_RATIO = 0.8;
@@ -11,7 +11,7 @@ const MIN_FULL_LINE_SHARE = 0.4;
 
 const LINE = /([^\r\n]*)(?:\r\n|\r|\n|$)/g;
 const HALF_WIDTH_RUN = /[ -\u024f]+/g;
-const PUNCTUATION = /[，。！？；、,!?;]/;
+const SENTENCE_MARK = /[。！？!?]/;
 const NON_PUNCTUATION = /[^，。！？；、,!?;\s]/g;
 const SENTENCE_END = /[。！？；：…!?;:.][”’」』）)"]*$/;
 const CLAUSE_END = /[，、,]$/;
@@ -66,9 +66,12 @@ function canContinue(line: Line, nextLine: Line): boolean {
 }
 
 function findWrapsInBlock(lines: readonly Line[]): Span[] {
+  if (lines.length < 2) {
+    return [];
+  }
   const widths = lines.map(measureWidth);
   const wrapWidth = widths.reduce((maximum, width) => Math.max(maximum, width));
-  const minWidth = lines.some(({content}) => PUNCTUATION.test(content))
+  const minWidth = lines.some(({content}) => SENTENCE_MARK.test(content))
     ? MIN_WRAP_WIDTH
     : MIN_UNPUNCTUATED_WRAP_WIDTH;
   if (wrapWidth < minWidth || isMetrical(lines)) {
@@ -92,9 +95,28 @@ function findWrapsInBlock(lines: readonly Line[]): Span[] {
     : [];
 }
 
+/** Some PDF readers put a blank line after each line of a paragraph. */
+function findDoubleSpacedWraps(blocks: readonly Line[][]): Span[] {
+  const runs: Line[][] = [[]];
+  for (const lines of blocks) {
+    if (lines.length === 1) {
+      runs[runs.length - 1].push(lines[0]);
+    } else {
+      runs.push([]);
+    }
+  }
+  // A single candidate is more likely a heading.
+  return runs
+    .map(findWrapsInBlock)
+    .filter(wraps => wraps.length > 1)
+    .flat();
+}
+
 /** Finds the line breaks that a fixed page width put inside paragraphs. */
 export function findHardWraps(text: string): Span[] {
-  return splitBlocks(text)
-    .filter(lines => lines.length > 1)
-    .flatMap(findWrapsInBlock);
+  const blocks = splitBlocks(text);
+  return [
+    ...blocks.flatMap(findWrapsInBlock),
+    ...findDoubleSpacedWraps(blocks),
+  ];
 }

@@ -16,6 +16,8 @@ import type {
 
 /** Added when only the keys agree, as 隻是 does with 只是. */
 const SPELLING_MISMATCH_COST = 50;
+/** The cost of a word that occurs once in 16,000. */
+const MAX_COMMON_WORD_COST = 97;
 /** Unlike Infinity, this keeps every cost a small integer. */
 const MAX_PATH_COST = 2 ** 29;
 
@@ -91,6 +93,27 @@ function createNode(
   return {start, match, pathCost, previous, sibling};
 }
 
+/** A compound must not start or end inside a common word, as 各部 would in 各部门. */
+function cutsCommonWord(
+  {text, wordIndex}: SegmentationInput,
+  sentence: Sentence,
+  offset: number,
+): boolean {
+  let match =
+    offset > sentence.start
+      ? wordIndex.matchWords(text.key, offset - 1, sentence)
+      : null;
+  for (; match && match.end > offset; match = match.nextMatch) {
+    if (
+      match.kind !== WORD_KINDS.compound &&
+      match.cost <= MAX_COMMON_WORD_COST
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Viterbi search. Returns the last node of the cheapest path. */
 function findCheapestPath(
   input: SegmentationInput,
@@ -113,7 +136,12 @@ function findCheapestPath(
       sentence.end,
     );
     for (; match; match = match.nextMatch) {
-      if (allowsCompounds || match.kind !== WORD_KINDS.compound) {
+      if (
+        match.kind !== WORD_KINDS.compound ||
+        (allowsCompounds &&
+          !cutsCommonWord(input, sentence, start) &&
+          !cutsCommonWord(input, sentence, match.end))
+      ) {
         const endIndex = match.end - sentence.start;
         nodesByEnd[endIndex] = createNode(
           input,

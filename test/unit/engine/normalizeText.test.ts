@@ -25,6 +25,11 @@ test('maps a span back across dropped characters and over a variation selector',
 
 test.each([
   ['spaces between all characters', '我 去 银 行 。', '我去银行。'],
+  [
+    'double-spaced wraps',
+    '近年来我国十分重视技术的研\n\n究和开发，并且已经取得了很\n\n多成果。',
+    '近年来我国十分重视技术的研究和开发，并且已经取得了很多成果。',
+  ],
   ['ideographic spaces', '银　行', '银行'],
   ['the spacing of one clause', '标题：早 点 睡', '标题：早点睡'],
   ['letter spacing but not a wider gap', '你 好   再 见', '你好   再见'],
@@ -54,6 +59,10 @@ test.each([
 
 test.each([
   ['spaces between words', '我 是 学生'],
+  [
+    'notes in which no sentence ends',
+    '这个周末，我想去看看北京的大学\n生活费不够了，记得给妈妈打电话',
+  ],
   ['a list', '大米\n鸡蛋\n牛奶'],
   ['a numbered list', '1. 先把鸡蛋打散，再加一点盐\n2. 然后把油烧热，倒入蛋液'],
   ['metrical verse', '白日依山尽，黄河入海流\n欲穷千里目，更上一层楼'],
