@@ -155,30 +155,33 @@ export function buildWords(
 }
 
 /**
- * Builds the compounds: jieba's words that the dictionary lacks, such as
- * 公安部门. They have no entries and only show where a word ends.
+ * Returns `words` and the compounds: jieba's words that the dictionary lacks in
+ * Mandarin, such as 公安部门. They only show where a word ends.
  */
-export function buildCompounds(
+export function addCompounds(
   words: readonly BuiltWord[],
   characterMap: CharacterMap,
 ): BuiltWord[] {
-  const keys = new Set(words.map(word => word.key));
-  return [...loadJiebaWords()]
-    .filter(
-      ([key, {count}]) =>
-        count >= MIN_COMPOUND_COUNT &&
-        !keys.has(key) &&
-        COMPOUND_KEY.test(key) &&
-        normalizeWithoutWhitespace(key, characterMap).key === key,
-    )
-    .map(([key, {count}]) => {
-      const cost = convertCountToCost(count * COMPOUND_COUNT_FACTOR);
-      return {
-        ...UNKNOWN_HAN_WORD,
+  const wordsByKey = new Map(words.map(word => [word.key, word]));
+  for (const [key, {count}] of loadJiebaWords()) {
+    if (
+      count < MIN_COMPOUND_COUNT ||
+      !COMPOUND_KEY.test(key) ||
+      normalizeWithoutWhitespace(key, characterMap).key !== key
+    ) {
+      continue;
+    }
+    const cost = convertCountToCost(count * COMPOUND_COUNT_FACTOR);
+    const word = wordsByKey.get(key);
+    if (!word || word.costs.mandarin === Infinity) {
+      wordsByKey.set(key, {
+        ...(word ?? UNKNOWN_HAN_WORD),
         key,
-        costs: {mandarin: cost, cantonese: cost},
         tag: 'noun',
-        kind: WORD_KINDS.compound,
-      };
-    });
+        kind: word ? WORD_KINDS.cantoneseOrCompound : WORD_KINDS.compound,
+        costs: {mandarin: cost, cantonese: word?.costs.cantonese ?? cost},
+      });
+    }
+  }
+  return [...wordsByKey.values()];
 }

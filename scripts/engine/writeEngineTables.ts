@@ -4,7 +4,7 @@ import {
   type EngineTables,
 } from '../../src/text/engine/engineTables';
 import type {BuiltEntry} from '../dictionary/types';
-import {buildCompounds, buildWords} from './buildWords';
+import {addCompounds, buildWords} from './buildWords';
 import type {BuiltWord} from './builtWord';
 import {buildCharacterRows} from './characterRows';
 import {assignFrequencyBands} from './frequencyBands';
@@ -69,8 +69,10 @@ export function writeEngineTables(
     'CREATE TABLE lexicon (code_unit INTEGER PRIMARY KEY, page TEXT NOT NULL)',
   );
   const statement = connection.prepare('INSERT INTO lexicon VALUES (?, ?)');
-  const compounds = buildCompounds(words, characterMap);
-  for (const {codeUnit, page} of packPages([...words, ...compounds], tables)) {
+  for (const {codeUnit, page} of packPages(
+    addCompounds(words, characterMap),
+    tables,
+  )) {
     statement.run([codeUnit, page]);
   }
   statement.free();

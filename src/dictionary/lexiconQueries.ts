@@ -3,8 +3,8 @@ import type {EngineTables} from '../text/engine/engineTables';
 import type {PageRow} from '../text/engine/lexicon';
 
 const PAGES_QUERY = `
-  SELECT code_unit AS codeUnit, page FROM lexicon
-  WHERE code_unit IN (SELECT value FROM json_each(?))`;
+  SELECT code_unit AS codeUnit, page
+  FROM json_each(?) JOIN lexicon ON code_unit = value`;
 
 export async function readEngineTables(
   database: SqlDatabase,

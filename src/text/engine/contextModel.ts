@@ -56,17 +56,15 @@ function getNeighbor(
     : PUNCTUATION_WORD;
 }
 
-function addCharacter(
-  {text, segments}: WordContext,
+function addCharacters(
   collector: FeatureCollector,
   template: number,
-  offset: number,
+  key: string,
+  start: number,
+  end: number,
 ): void {
-  if (
-    offset >= segments[0].start &&
-    offset < segments[segments.length - 1].end
-  ) {
-    const codeUnit = text.key.charCodeAt(offset);
+  for (let offset = start; offset < end; offset++) {
+    const codeUnit = key.charCodeAt(offset);
     if (isHan(codeUnit)) {
       collector.addFeature(template, codeUnit, FULL_AMOUNT);
     }
@@ -133,8 +131,18 @@ export function addAdjacentFeatures(
     collector.addFeature(TEMPLATES.ownSpelling, spellingUnit, FULL_AMOUNT);
   }
   addSyntaxFeatures(context, collector);
-  addCharacter(context, collector, TEMPLATES.previousCharacter, start - 1);
-  addCharacter(context, collector, TEMPLATES.nextCharacter, end);
+  if (index > 0) {
+    addCharacters(
+      collector,
+      TEMPLATES.previousCharacter,
+      text.key,
+      start - 1,
+      start,
+    );
+  }
+  if (index < segments.length - 1) {
+    addCharacters(collector, TEMPLATES.nextCharacter, text.key, end, end + 1);
+  }
   collector.addFeature(
     TEMPLATES.isShortSentence,
     sentenceLength <= MAX_SHORT_SENTENCE_LENGTH ? 1 : 0,
@@ -150,16 +158,21 @@ export function addWiderFeatures(
   context: WordContext,
   collector: FeatureCollector,
 ): void {
-  const {start, end} = context.segments[context.index];
-  for (let distance = 0; distance < WINDOW_LENGTH; distance++) {
-    addCharacter(
-      context,
-      collector,
-      TEMPLATES.nearbyCharacter,
-      start - 1 - distance,
-    );
-    addCharacter(context, collector, TEMPLATES.nearbyCharacter, end + distance);
-  }
+  const {text, segments, index} = context;
+  const {start, end} = segments[index];
+  const windowStart = Math.max(start - WINDOW_LENGTH, segments[0].start);
+  const windowEnd = Math.min(
+    end + WINDOW_LENGTH,
+    segments[segments.length - 1].end,
+  );
+  addCharacters(
+    collector,
+    TEMPLATES.nearbyCharacter,
+    text.key,
+    windowStart,
+    start,
+  );
+  addCharacters(collector, TEMPLATES.nearbyCharacter, text.key, end, windowEnd);
   const tagScorer = new LabelScorer(context.tagModel);
   addSyntaxFeatures(context, tagScorer);
   computeSoftmax(tagScorer.scores, SCORE_SCALE).forEach(

@@ -44,6 +44,8 @@ export const WORD_KINDS = {
   spellingDependent: 3,
   /** The same, and the key itself is not a spelling: 着名 is not 著名. */
   convertedOnly: 4,
+  /** Matched as a plain word in Cantonese and as a compound in Mandarin. */
+  cantoneseOrCompound: 5,
 } as const;
 
 const COSTS_LENGTH = 3;
@@ -81,7 +83,8 @@ export function matchWordsInPage(
   start: number,
   sentence: Sentence,
 ): WordMatch | null {
-  const costIndex = sentence.variety === 'mandarin' ? 1 : 2;
+  const isMandarin = sentence.variety === 'mandarin';
+  const costIndex = isMandarin ? 1 : 2;
   let match: WordMatch | null = null;
   let node = 0;
   let end = start;
@@ -89,7 +92,10 @@ export function matchWordsInPage(
     end++;
     const slotCount = readNumber(page, node);
     const costsOffset = node + 2 * slotCount + 2;
-    const kind = readNumber(page, costsOffset - 1);
+    let kind = readNumber(page, costsOffset - 1);
+    if (kind === WORD_KINDS.cantoneseOrCompound) {
+      kind = isMandarin ? WORD_KINDS.compound : WORD_KINDS.plain;
+    }
     const cost =
       kind === WORD_KINDS.prefix
         ? 0

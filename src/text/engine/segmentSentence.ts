@@ -93,25 +93,12 @@ function createNode(
   return {start, match, pathCost, previous, sibling};
 }
 
-/** A compound must not start or end inside a common word, as 各部 would in 各部门. */
-function cutsCommonWord(
-  {text, wordIndex}: SegmentationInput,
-  sentence: Sentence,
-  offset: number,
-): boolean {
-  let match =
-    offset > sentence.start
-      ? wordIndex.matchWords(text.key, offset - 1, sentence)
-      : null;
-  for (; match && match.end > offset; match = match.nextMatch) {
-    if (
-      match.kind !== WORD_KINDS.compound &&
-      match.cost <= MAX_COMMON_WORD_COST
-    ) {
-      return true;
-    }
+function removeCompounds(node: PathNode | null): PathNode | null {
+  if (!node) {
+    return null;
   }
-  return false;
+  node.sibling = removeCompounds(node.sibling);
+  return node.match.kind === WORD_KINDS.compound ? node.sibling : node;
 }
 
 /** Viterbi search. Returns the last node of the cheapest path. */
@@ -123,8 +110,13 @@ function findCheapestPath(
   const {key} = input.text;
   const length = sentence.end - sentence.start;
   const nodesByEnd = new Array<PathNode | null>(length + 1).fill(null);
+  let commonWordMiddle = -1;
   for (let index = 0; index < length; index++) {
-    const candidates = nodesByEnd[index];
+    // No compound starts or ends inside a common word, as 各部 would in 各部门.
+    const isInCommonWord = index === commonWordMiddle;
+    const candidates = isInCommonWord
+      ? removeCompounds(nodesByEnd[index])
+      : nodesByEnd[index];
     if (index > 0 && !candidates) {
       continue;
     }
@@ -136,12 +128,15 @@ function findCheapestPath(
       sentence.end,
     );
     for (; match; match = match.nextMatch) {
+      const isCompound = match.kind === WORD_KINDS.compound;
       if (
-        match.kind !== WORD_KINDS.compound ||
-        (allowsCompounds &&
-          !cutsCommonWord(input, sentence, start) &&
-          !cutsCommonWord(input, sentence, match.end))
+        !isCompound &&
+        match.end > start + 1 &&
+        match.cost <= MAX_COMMON_WORD_COST
       ) {
+        commonWordMiddle = index + 1;
+      }
+      if (!isCompound || (allowsCompounds && !isInCommonWord)) {
         const endIndex = match.end - sentence.start;
         nodesByEnd[endIndex] = createNode(
           input,
