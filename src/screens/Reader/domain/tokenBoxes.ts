@@ -32,6 +32,7 @@ export type TokenBox =
 const CLOSING_PATTERN =
   /^[，。、！？；：」』）】》〉〕］｝〗”’…‥．％～﹐﹑﹒,.!?;:)\]}%]/;
 const OPENING_PATTERN = /^[「『（【《〈〔［｛〖“‘([{]/;
+const BASIC_HAN_PATTERN = /^[\u4e00-\u9fff]+$/;
 const NEWLINE_PATTERN = /^[\n\v\f\r\u0085\u2028\u2029]/;
 const WHITESPACE_PATTERN = /^\s/;
 /** Control and format characters, and a mark with no base character. */
@@ -107,6 +108,21 @@ export function createTokenBoxes(
   token: Token,
   metrics: LineMetrics,
 ): TokenBox[] {
+  // Nearly every word takes this path, which avoids the slow Unicode patterns on Hermes.
+  if (token.isWord && BASIC_HAN_PATTERN.test(token.surface)) {
+    return [
+      createTextBox(
+        token.surface
+          .split('')
+          .map((text, offset) => ({
+            text,
+            width: metrics.cellWidth,
+            offset,
+            syllableIndex: offset,
+          })),
+      ),
+    ];
+  }
   const cells = createCells(token, metrics);
   return token.isWord
     ? [createTextBox(cells.filter(isVisible))]
