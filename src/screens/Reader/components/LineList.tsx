@@ -31,6 +31,8 @@ interface LineListProps {
 
 /** Points of off-screen text kept mounted on each side of the viewport. */
 const DRAW_DISTANCE = 150;
+/** Draws about a screen of lines in one layout pass. The default is two lines a pass. */
+const LIST_OVERRIDES = {initialDrawBatchSize: 12};
 const CONTENT_STYLE = {paddingBottom: LIST_BOTTOM_PADDING};
 
 function getLineKey(line: Line): string {
@@ -88,6 +90,7 @@ function LineListView({
       keyExtractor={getLineKey}
       initialScrollIndex={initialLineIndex > 0 ? initialLineIndex : undefined}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={LIST_OVERRIDES}
       contentContainerStyle={CONTENT_STYLE}
       onScroll={trackPosition}
       scrollEventThrottle={16}

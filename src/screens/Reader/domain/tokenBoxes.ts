@@ -112,14 +112,12 @@ export function createTokenBoxes(
   if (token.isWord && BASIC_HAN_PATTERN.test(token.surface)) {
     return [
       createTextBox(
-        token.surface
-          .split('')
-          .map((text, offset) => ({
-            text,
-            width: metrics.cellWidth,
-            offset,
-            syllableIndex: offset,
-          })),
+        token.surface.split('').map((text, offset) => ({
+          text,
+          width: metrics.cellWidth,
+          offset,
+          syllableIndex: offset,
+        })),
       ),
     ];
   }
