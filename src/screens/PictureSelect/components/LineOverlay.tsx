@@ -42,7 +42,7 @@ function LineBox({
     return (
       <G
         testID={isFaded ? 'faded-line-box' : 'line-box'}
-        opacity={isFaded ? 0.5 : 1}
+        opacity={isFaded ? 0.65 : 1}
       >
         <Rect
           {...frame}
