@@ -17,11 +17,10 @@ import {convertCountToCost} from './wordFrequencies';
 const MAX_KEY_LENGTH = 8;
 /** The count of a word that jieba lacks. */
 const DEFAULT_COUNT = 8;
-/** The least count in Cantonese text of a word with a Cantonese entry. */
-const MIN_CANTONESE_COUNTS: Partial<Record<BuiltEntry['origin'], number>> = {
-  glossary: 3000,
-  'cc-canto': 20,
-};
+/** The least count in Cantonese text of a word in the glossary. */
+const MIN_GLOSSARY_COUNT = 3000;
+/** Low, because CC-Canto also lists phrases whose parts are usually meant (行得). */
+const CC_CANTO_COUNT = 1;
 const COMPOUND_KEY = /^\p{Script=Han}{2,5}$/u;
 const MIN_COMPOUND_COUNT = 5;
 /** Makes up for the cheap transitions that a compound's parts get. */
@@ -128,11 +127,15 @@ export function buildWords(
       const group = sortEntries(key, unsortedGroup);
       const bestSource = group[0].source;
       const jiebaWord = jiebaWords.get(bestSource.simplified);
-      const count = jiebaWord?.count ?? DEFAULT_COUNT;
-      const cantoneseCount = Math.max(
-        count,
-        ...group.map(({source}) => MIN_CANTONESE_COUNTS[source.origin] ?? 0),
+      const count =
+        jiebaWord?.count ??
+        (bestSource.origin === 'cc-canto' ? CC_CANTO_COUNT : DEFAULT_COUNT);
+      const isInGlossary = group.some(
+        ({source}) => source.origin === 'glossary',
       );
+      const cantoneseCount = isInGlossary
+        ? Math.max(count, MIN_GLOSSARY_COUNT)
+        : count;
       const isCantoneseOnly =
         [...key].length > 1 && bestSource.variety === 'cantonese';
       const entries = group.map(({entry}) => entry);
