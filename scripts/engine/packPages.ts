@@ -32,7 +32,7 @@ function splitReading(reading: string | null): string[] {
 }
 
 /** The most used come first, because a small index takes fewer UTF-8 bytes. */
-export function listSyllables(words: readonly BuiltWord[]): string[] {
+export function listSyllablesByCount(words: readonly BuiltWord[]): string[] {
   const counts = countBy(
     words
       .flatMap(word => word.entries)

@@ -9,7 +9,7 @@ import type {BuiltWord} from './builtWord';
 import {buildCharacterRows} from './characterRows';
 import {assignFrequencyBands} from './frequencyBands';
 import {readModelFile, readWeights} from './modelFiles';
-import {listSyllables, packPages} from './packPages';
+import {listSyllablesByCount, packPages} from './packPages';
 import {convertCountToCost} from './wordFrequencies';
 
 function applyTrainedCounts(words: readonly BuiltWord[]): void {
@@ -58,7 +58,7 @@ export function writeEngineTables(
     transitionCosts: [...transitions.values()],
     tagModel,
     classNames: [...transitions.keys()],
-    syllables: listSyllables(words),
+    syllables: listSyllablesByCount(words),
   };
   connection.run('CREATE TABLE engine_tables (json TEXT NOT NULL)');
   connection.run('INSERT INTO engine_tables VALUES (?)', [

@@ -53,9 +53,7 @@ async function indexPassages(
       params: [encoder.version, searchKey, id, title, text],
     });
   }
-  if (statements.length > 0) {
-    await database.executeTransaction(statements);
-  }
+  await database.executeTransaction(statements);
 }
 
 export async function updateSearchKeys(

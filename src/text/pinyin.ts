@@ -44,3 +44,8 @@ export function addToneMark(syllable: string): string {
     letter => MARKED_LETTERS[letter][tone - 1],
   );
 }
+
+/** Removes the tone numbers of a reading: "xi3 huan5" gives "xi huan". */
+export function removeTones(reading: string | null): string | undefined {
+  return reading?.replace(/\d/g, '');
+}

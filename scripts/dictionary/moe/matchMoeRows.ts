@@ -1,6 +1,7 @@
 /** Joins entries to the MOE dictionaries by spelling and reading. */
 import {groupBy} from 'lodash';
 import {getDefiningText} from '../../../src/dictionary/moeExcerpt';
+import {removeTones} from '../../../src/text/pinyin';
 import {convertToTraditional} from '../scriptConversion';
 import type {MoeRow} from '../sources/moe';
 import type {BuiltEntry} from '../types';
@@ -19,10 +20,6 @@ const NAME_SENSE =
 
 /** Many counties and districts share a name, so the MOE may describe another one. */
 const SMALL_PLACE = /\b(?:county|district|township)\b(?!.*Taiwan)/i;
-
-function removeTones(pinyin: string | null): string | undefined {
-  return pinyin?.replace(/\d/g, '');
-}
 
 function hasDefinition(row: MoeRow): boolean {
   return row.senses.some(sense => getDefiningText(sense) !== '');

@@ -1,3 +1,4 @@
+import {removeTones} from '../pinyin';
 import type {Token} from '../types';
 import {countHanCharacters, getCodePoint, isHan} from './characterRanges';
 import {detectScript} from './detectScript';
@@ -44,10 +45,6 @@ function sliceReading(reading: string | null, key: string, span: Span): string {
       countHanCharacters(key.slice(0, span.end)),
     )
     .join(' ');
-}
-
-function removeTones(reading: string | null): string | undefined {
-  return reading?.replace(/\d/g, '');
 }
 
 /**
